@@ -1,0 +1,957 @@
+openapi: 3.1.0
+info:
+  title: Pouch Tracker API
+  version: "1"
+components:
+  schemas:
+    ProblemInput:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        field:
+          type: string
+      required:
+        - code
+        - message
+    ProductInput:
+      type: object
+      properties:
+        id:
+          type: string
+        brand:
+          type: string
+        name:
+          type: string
+        flavour:
+          type: string
+        strengthMg:
+          type: number
+        pouchesPerCan:
+          anyOf:
+            - type: integer
+              minimum: -9007199254740991
+              maximum: 9007199254740991
+            - type: "null"
+          description: The maker's can size, when it is known.
+        status:
+          type: string
+          enum:
+            - pending
+            - approved
+            - rejected
+      required:
+        - id
+        - brand
+        - name
+        - flavour
+        - strengthMg
+        - pouchesPerCan
+        - status
+    OwnProductInput:
+      type: object
+      properties:
+        id:
+          type: string
+        brand:
+          type: string
+        name:
+          type: string
+        flavour:
+          type: string
+        strengthMg:
+          type: number
+        pouchesPerCan:
+          anyOf:
+            - type: integer
+              minimum: -9007199254740991
+              maximum: 9007199254740991
+            - type: "null"
+          description: The maker's can size, when it is known.
+        status:
+          type: string
+          enum:
+            - pending
+            - approved
+            - rejected
+        price:
+          anyOf:
+            - type: object
+              properties:
+                pricePerCan:
+                  type: string
+                pouchesPerCan:
+                  type: integer
+                  minimum: -9007199254740991
+                  maximum: 9007199254740991
+                currency:
+                  type: string
+              required:
+                - pricePerCan
+                - pouchesPerCan
+                - currency
+            - type: "null"
+      required:
+        - id
+        - brand
+        - name
+        - flavour
+        - strengthMg
+        - pouchesPerCan
+        - status
+        - price
+    LogEntryInput:
+      type: object
+      properties:
+        id:
+          type: string
+        loggedAt:
+          type: string
+        day:
+          type: string
+        hour:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+        timezone:
+          type: string
+        source:
+          type: string
+          enum:
+            - app
+            - widget
+            - manual
+        productId:
+          type:
+            - string
+            - "null"
+        strengthMg:
+          type:
+            - number
+            - "null"
+        unitCost:
+          type:
+            - string
+            - "null"
+        currency:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+        updatedAt:
+          type: string
+        deletedAt:
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - loggedAt
+        - day
+        - hour
+        - timezone
+        - source
+        - productId
+        - strengthMg
+        - unitCost
+        - currency
+        - createdAt
+        - updatedAt
+        - deletedAt
+    EntitlementInput:
+      type: object
+      properties:
+        premium:
+          type: boolean
+        state:
+          type: string
+          enum:
+            - none
+            - trial
+            - active
+            - grace
+            - expired
+        expiresAt:
+          type:
+            - string
+            - "null"
+        trialUsed:
+          type: boolean
+      required:
+        - premium
+        - state
+        - expiresAt
+        - trialUsed
+    GoalInput:
+      type: object
+      properties:
+        id:
+          type: string
+        type:
+          type: string
+          const: daily_limit
+        status:
+          type: string
+          enum:
+            - active
+            - achieved
+            - ended
+        plans:
+          type: array
+          items:
+            type: object
+            properties:
+              startDate:
+                type: string
+              target:
+                type: integer
+                minimum: -9007199254740991
+                maximum: 9007199254740991
+              stepDown:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+              stepEveryDays:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+            required:
+              - startDate
+              - target
+              - stepDown
+              - stepEveryDays
+          description: In order of start date.
+        endedOn:
+          description: The first day without this goal.
+          type:
+            - string
+            - "null"
+        milestones:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                  - first_day_met
+                  - streak_3
+                  - streak_7
+                  - streak_30
+                  - target_lowered
+              reachedAt:
+                type: string
+            required:
+              - kind
+              - reachedAt
+      required:
+        - id
+        - type
+        - status
+        - plans
+        - endedOn
+        - milestones
+    ProfileInput:
+      type: object
+      properties:
+        handle:
+          type: string
+        displayName:
+          type: string
+        currency:
+          type: string
+        timezone:
+          type: string
+        timezonePinned:
+          type: boolean
+          description: When false, the zone follows the phone.
+        shareWithFriends:
+          type: boolean
+        showOnLeaderboard:
+          type: boolean
+        defaultProductId:
+          type:
+            - string
+            - "null"
+      required:
+        - handle
+        - displayName
+        - currency
+        - timezone
+        - timezonePinned
+        - shareWithFriends
+        - showOnLeaderboard
+        - defaultProductId
+    MeInput:
+      type: object
+      properties:
+        id:
+          type: string
+        email:
+          type: string
+        hasPassword:
+          type: boolean
+        profile:
+          anyOf:
+            - $ref: "#/components/schemas/ProfileInput"
+            - type: "null"
+          description: Null before onboarding.
+        goals:
+          type: array
+          items:
+            $ref: "#/components/schemas/GoalInput"
+          description: Oldest first. Only the last can still be running.
+        products:
+          type: array
+          items:
+            $ref: "#/components/schemas/OwnProductInput"
+        entitlement:
+          $ref: "#/components/schemas/EntitlementInput"
+      required:
+        - id
+        - email
+        - hasPassword
+        - profile
+        - goals
+        - products
+        - entitlement
+    Problem:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        field:
+          type: string
+      required:
+        - code
+        - message
+      additionalProperties: false
+    Product:
+      type: object
+      properties:
+        id:
+          type: string
+        brand:
+          type: string
+        name:
+          type: string
+        flavour:
+          type: string
+        strengthMg:
+          type: number
+        pouchesPerCan:
+          anyOf:
+            - type: integer
+              minimum: -9007199254740991
+              maximum: 9007199254740991
+            - type: "null"
+          description: The maker's can size, when it is known.
+        status:
+          type: string
+          enum:
+            - pending
+            - approved
+            - rejected
+      required:
+        - id
+        - brand
+        - name
+        - flavour
+        - strengthMg
+        - pouchesPerCan
+        - status
+      additionalProperties: false
+    OwnProduct:
+      type: object
+      properties:
+        id:
+          type: string
+        brand:
+          type: string
+        name:
+          type: string
+        flavour:
+          type: string
+        strengthMg:
+          type: number
+        pouchesPerCan:
+          anyOf:
+            - type: integer
+              minimum: -9007199254740991
+              maximum: 9007199254740991
+            - type: "null"
+          description: The maker's can size, when it is known.
+        status:
+          type: string
+          enum:
+            - pending
+            - approved
+            - rejected
+        price:
+          anyOf:
+            - type: object
+              properties:
+                pricePerCan:
+                  type: string
+                pouchesPerCan:
+                  type: integer
+                  minimum: -9007199254740991
+                  maximum: 9007199254740991
+                currency:
+                  type: string
+              required:
+                - pricePerCan
+                - pouchesPerCan
+                - currency
+              additionalProperties: false
+            - type: "null"
+      required:
+        - id
+        - brand
+        - name
+        - flavour
+        - strengthMg
+        - pouchesPerCan
+        - status
+        - price
+      additionalProperties: false
+    LogEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        loggedAt:
+          type: string
+        day:
+          type: string
+        hour:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+        timezone:
+          type: string
+        source:
+          type: string
+          enum:
+            - app
+            - widget
+            - manual
+        productId:
+          type:
+            - string
+            - "null"
+        strengthMg:
+          type:
+            - number
+            - "null"
+        unitCost:
+          type:
+            - string
+            - "null"
+        currency:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+        updatedAt:
+          type: string
+        deletedAt:
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - loggedAt
+        - day
+        - hour
+        - timezone
+        - source
+        - productId
+        - strengthMg
+        - unitCost
+        - currency
+        - createdAt
+        - updatedAt
+        - deletedAt
+      additionalProperties: false
+    Entitlement:
+      type: object
+      properties:
+        premium:
+          type: boolean
+        state:
+          type: string
+          enum:
+            - none
+            - trial
+            - active
+            - grace
+            - expired
+        expiresAt:
+          type:
+            - string
+            - "null"
+        trialUsed:
+          type: boolean
+      required:
+        - premium
+        - state
+        - expiresAt
+        - trialUsed
+      additionalProperties: false
+    Goal:
+      type: object
+      properties:
+        id:
+          type: string
+        type:
+          type: string
+          const: daily_limit
+        status:
+          type: string
+          enum:
+            - active
+            - achieved
+            - ended
+        plans:
+          type: array
+          items:
+            type: object
+            properties:
+              startDate:
+                type: string
+              target:
+                type: integer
+                minimum: -9007199254740991
+                maximum: 9007199254740991
+              stepDown:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+              stepEveryDays:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+            required:
+              - startDate
+              - target
+              - stepDown
+              - stepEveryDays
+            additionalProperties: false
+          description: In order of start date.
+        endedOn:
+          description: The first day without this goal.
+          type:
+            - string
+            - "null"
+        milestones:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                  - first_day_met
+                  - streak_3
+                  - streak_7
+                  - streak_30
+                  - target_lowered
+              reachedAt:
+                type: string
+            required:
+              - kind
+              - reachedAt
+            additionalProperties: false
+      required:
+        - id
+        - type
+        - status
+        - plans
+        - endedOn
+        - milestones
+      additionalProperties: false
+    Profile:
+      type: object
+      properties:
+        handle:
+          type: string
+        displayName:
+          type: string
+        currency:
+          type: string
+        timezone:
+          type: string
+        timezonePinned:
+          type: boolean
+          description: When false, the zone follows the phone.
+        shareWithFriends:
+          type: boolean
+        showOnLeaderboard:
+          type: boolean
+        defaultProductId:
+          type:
+            - string
+            - "null"
+      required:
+        - handle
+        - displayName
+        - currency
+        - timezone
+        - timezonePinned
+        - shareWithFriends
+        - showOnLeaderboard
+        - defaultProductId
+      additionalProperties: false
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+        email:
+          type: string
+        hasPassword:
+          type: boolean
+        profile:
+          anyOf:
+            - $ref: "#/components/schemas/Profile"
+            - type: "null"
+          description: Null before onboarding.
+        goals:
+          type: array
+          items:
+            $ref: "#/components/schemas/Goal"
+          description: Oldest first. Only the last can still be running.
+        products:
+          type: array
+          items:
+            $ref: "#/components/schemas/OwnProduct"
+        entitlement:
+          $ref: "#/components/schemas/Entitlement"
+      required:
+        - id
+        - email
+        - hasPassword
+        - profile
+        - goals
+        - products
+        - entitlement
+      additionalProperties: false
+paths:
+  /health:
+    get:
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  ok:
+                    type: boolean
+                required:
+                  - ok
+                additionalProperties: false
+  /me:
+    get:
+      summary: Read the account
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+  /log-entries/{id}:
+    put:
+      summary: Write an entry, and get the version that won
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                loggedAt:
+                  type: string
+                  format: date-time
+                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                updatedAt:
+                  type: string
+                  format: date-time
+                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                source:
+                  type: string
+                  enum:
+                    - app
+                    - widget
+                    - manual
+                productId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                    - type: "null"
+                strengthMg:
+                  anyOf:
+                    - type: number
+                      minimum: 0
+                      maximum: 200
+                    - type: "null"
+                unitCost:
+                  anyOf:
+                    - type: string
+                      pattern: ^\d{1,7}(\.\d{1,6})?$
+                    - type: "null"
+                currency:
+                  anyOf:
+                    - type: string
+                      pattern: ^[A-Z]{3}$
+                    - type: "null"
+                timezone:
+                  type:
+                    - string
+                    - "null"
+                createdAt:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: "null"
+                deletedAt:
+                  anyOf:
+                    - type: string
+                      format: date-time
+                      pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                    - type: "null"
+              required:
+                - loggedAt
+                - updatedAt
+                - source
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LogEntry"
+  /log-entries/batch:
+    post:
+      summary: Write many entries, each with its own result
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                entries:
+                  maxItems: 500
+                  type: array
+                  items:
+                    type: object
+                    properties:
+                      loggedAt:
+                        type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      updatedAt:
+                        type: string
+                        format: date-time
+                        pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                      source:
+                        type: string
+                        enum:
+                          - app
+                          - widget
+                          - manual
+                      productId:
+                        anyOf:
+                          - type: string
+                            format: uuid
+                            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                          - type: "null"
+                      strengthMg:
+                        anyOf:
+                          - type: number
+                            minimum: 0
+                            maximum: 200
+                          - type: "null"
+                      unitCost:
+                        anyOf:
+                          - type: string
+                            pattern: ^\d{1,7}(\.\d{1,6})?$
+                          - type: "null"
+                      currency:
+                        anyOf:
+                          - type: string
+                            pattern: ^[A-Z]{3}$
+                          - type: "null"
+                      timezone:
+                        type:
+                          - string
+                          - "null"
+                      createdAt:
+                        anyOf:
+                          - type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          - type: "null"
+                      deletedAt:
+                        anyOf:
+                          - type: string
+                            format: date-time
+                            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))T(?:(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|([+-](?:[01]\d|2[0-3]):[0-5]\d)))$
+                          - type: "null"
+                      id:
+                        type: string
+                        format: uuid
+                        pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                    required:
+                      - loggedAt
+                      - updatedAt
+                      - source
+                      - id
+              required:
+                - entries
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  results:
+                    type: array
+                    items:
+                      anyOf:
+                        - type: object
+                          properties:
+                            id:
+                              type: string
+                            entry:
+                              $ref: "#/components/schemas/LogEntry"
+                          required:
+                            - id
+                            - entry
+                          additionalProperties: false
+                        - type: object
+                          properties:
+                            id:
+                              type: string
+                            error:
+                              $ref: "#/components/schemas/Problem"
+                          required:
+                            - id
+                            - error
+                          additionalProperties: false
+                required:
+                  - results
+                additionalProperties: false
+  /log-entries:
+    get:
+      summary: List the entries of a range of local days
+      parameters:
+        - schema:
+            type: string
+            format: date
+            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+          in: query
+          name: from
+          required: true
+        - schema:
+            type: string
+            format: date
+            pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+          in: query
+          name: to
+          required: true
+        - schema:
+            type: string
+          in: query
+          name: after
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  entries:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LogEntry"
+                  next:
+                    description: "Present when more follow: pass it as `after`."
+                    type: string
+                required:
+                  - entries
+                additionalProperties: false
+  /log-entries/changes:
+    get:
+      summary: List what changed since a cursor, tombstones included
+      parameters:
+        - schema:
+            anyOf:
+              - type: string
+                enum:
+                  - ""
+              - type: string
+          in: query
+          name: cursor
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  entries:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LogEntry"
+                  cursor:
+                    type: string
+                  hasMore:
+                    type: boolean
+                  epoch:
+                    type: string
+                    description: Changes when the server is restored from a backup.
+                  progress:
+                    type: number
+                    description: How much of the change history the cursor covers, 0 to 1.
+                required:
+                  - entries
+                  - cursor
+                  - hasMore
+                  - epoch
+                  - progress
+                additionalProperties: false

@@ -1,0 +1,118 @@
+CREATE TYPE "public"."entitlement_state" AS ENUM('none', 'trial', 'active', 'grace', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."entry_source" AS ENUM('app', 'widget', 'manual');--> statement-breakpoint
+CREATE TYPE "public"."goal_status" AS ENUM('active', 'achieved', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."milestone_kind" AS ENUM('first_day_met', 'streak_3', 'streak_7', 'streak_30', 'target_lowered');--> statement-breakpoint
+CREATE TYPE "public"."product_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"google_subject" text,
+	"password_hash" text,
+	"handle" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"currency" text DEFAULT 'USD' NOT NULL,
+	"timezone" text DEFAULT 'UTC' NOT NULL,
+	"timezone_pinned" boolean DEFAULT false NOT NULL,
+	"share_with_friends" boolean DEFAULT false NOT NULL,
+	"show_on_leaderboard" boolean DEFAULT false NOT NULL,
+	"default_product_id" uuid,
+	"change_counter" bigint DEFAULT 0 NOT NULL,
+	"last_synced_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_google_subject_unique" UNIQUE("google_subject"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "entitlements" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"state" "entitlement_state" NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"trial_used" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "log_entries" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"change_number" bigint NOT NULL,
+	"logged_at" timestamp (3) with time zone NOT NULL,
+	"day" date NOT NULL,
+	"hour" smallint NOT NULL,
+	"timezone" text NOT NULL,
+	"source" "entry_source" NOT NULL,
+	"product_id" uuid,
+	"strength_mg" numeric(5, 2),
+	"unit_cost" numeric(13, 6),
+	"currency" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "log_entries_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_epoch" (
+	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "goals_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"status" "goal_status" DEFAULT 'active' NOT NULL,
+	"plans" jsonb NOT NULL,
+	"ended_on" date
+);
+--> statement-breakpoint
+CREATE TABLE "milestones" (
+	"goal_id" uuid NOT NULL,
+	"kind" "milestone_kind" NOT NULL,
+	"reached_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "milestones_goal_id_kind_pk" PRIMARY KEY("goal_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"brand" text NOT NULL,
+	"name" text NOT NULL,
+	"flavour" text NOT NULL,
+	"strength_mg" numeric(5, 2) NOT NULL,
+	"pouches_per_can" smallint,
+	"status" "product_status" DEFAULT 'pending' NOT NULL,
+	"created_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "user_products" (
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"price_per_can" numeric(13, 6),
+	"pouches_per_can" smallint,
+	"currency" text,
+	CONSTRAINT "user_products_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_products" ADD CONSTRAINT "user_products_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_products" ADD CONSTRAINT "user_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "users_awaiting_purge" ON "users" USING btree ("deleted_requested_at") WHERE "users"."deleted_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "entries_by_change" ON "log_entries" USING btree ("user_id","change_number");--> statement-breakpoint
+CREATE INDEX "entries_by_day" ON "log_entries" USING btree ("user_id","day");--> statement-breakpoint
+CREATE INDEX "goals_by_user" ON "goals" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_running_goal" ON "goals" USING btree ("user_id") WHERE "goals"."ended_on" is null;--> statement-breakpoint
+CREATE INDEX "products_by_author" ON "products" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");

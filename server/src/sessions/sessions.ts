@@ -1,0 +1,60 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@pouch/shared/days';
+import { eq, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import type { Context } from '../context';
+import { accountDeleted, Refusal } from '../http/refusal';
+import { deletedTokens, sessions } from './tables';
+
+const SESSION_MS = 90 * DAY_MS;
+
+export interface Caller {
+  id: string;
+  timezone: string;
+  currency: string;
+  tokenHash: string;
+}
+
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+export async function openSession({ db, now }: Context, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = new Date(now() + SESSION_MS);
+  await db.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt });
+  return token;
+}
+
+/** Gives a function that names a token's owner, or refuses with 401. */
+export function createTokenCheck({ db, now }: Context) {
+  const findSession = db
+    .select({
+      id: users.id,
+      timezone: users.timezone,
+      currency: users.currency,
+      deletedRequestedAt: users.deletedRequestedAt,
+      expiresAt: sessions.expiresAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
+
+  return async (token: string): Promise<Caller> => {
+    const tokenHash = hashToken(token);
+    const [session] = await findSession.execute({ tokenHash });
+    const deleted = session
+      ? session.deletedRequestedAt !== null
+      : (await db.$count(deletedTokens, eq(deletedTokens.tokenHash, tokenHash))) > 0;
+    if (deleted) throw accountDeleted();
+    const remaining = (session?.expiresAt.getTime() ?? 0) - now();
+    if (!session || remaining <= 0) {
+      throw new Refusal(401, { code: 'unauthorized', message: 'Please sign in again.' });
+    }
+    // Sliding once a day keeps a write off nearly every request.
+    if (remaining < SESSION_MS - DAY_MS) {
+      const expiresAt = new Date(now() + SESSION_MS);
+      await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+    }
+    return { id: session.id, timezone: session.timezone, currency: session.currency, tokenHash };
+  };
+}
