@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+// In a browser, expo-sqlite runs SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: './src/styles/globals.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
