@@ -4,18 +4,141 @@ info:
   version: "1"
 components:
   schemas:
-    ProblemInput:
+    EntitlementInput:
       type: object
       properties:
-        code:
+        premium:
+          type: boolean
+        state:
           type: string
-        message:
-          type: string
-        field:
-          type: string
+          enum:
+            - none
+            - trial
+            - active
+            - grace
+            - expired
+        expiresAt:
+          description: Null when access has no end date.
+          type:
+            - string
+            - "null"
+        trialUsed:
+          type: boolean
       required:
-        - code
-        - message
+        - premium
+        - state
+        - expiresAt
+        - trialUsed
+    OfferInput:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          type: string
+          enum:
+            - trial
+            - plan
+        title:
+          type: string
+        days:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+          description: How long it gives access.
+        price:
+          type: object
+          properties:
+            amount:
+              type: string
+            currency:
+              type: string
+          required:
+            - amount
+            - currency
+        sandbox:
+          type: boolean
+          description: A sandbox offer charges nothing, and is labelled so.
+      required:
+        - id
+        - kind
+        - title
+        - days
+        - price
+        - sandbox
+    GoalInput:
+      type: object
+      properties:
+        id:
+          type: string
+        type:
+          type: string
+          const: daily_limit
+        status:
+          type: string
+          enum:
+            - active
+            - achieved
+            - ended
+        plans:
+          type: array
+          items:
+            type: object
+            properties:
+              startDate:
+                type: string
+              target:
+                type: integer
+                minimum: -9007199254740991
+                maximum: 9007199254740991
+              stepDown:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+              stepEveryDays:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+            required:
+              - startDate
+              - target
+              - stepDown
+              - stepEveryDays
+          description: In order of start date.
+        endedOn:
+          description: The first day without this goal.
+          type:
+            - string
+            - "null"
+        milestones:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                  - first_day_met
+                  - streak_3
+                  - streak_7
+                  - streak_30
+                  - target_lowered
+              reachedAt:
+                type: string
+            required:
+              - kind
+              - reachedAt
+      required:
+        - id
+        - type
+        - status
+        - plans
+        - endedOn
+        - milestones
     ProductInput:
       type: object
       properties:
@@ -102,162 +225,6 @@ components:
         - pouchesPerCan
         - status
         - price
-    LogEntryInput:
-      type: object
-      properties:
-        id:
-          type: string
-        loggedAt:
-          type: string
-        day:
-          type: string
-        hour:
-          type: integer
-          minimum: -9007199254740991
-          maximum: 9007199254740991
-        timezone:
-          type: string
-        source:
-          type: string
-          enum:
-            - app
-            - widget
-            - manual
-        productId:
-          type:
-            - string
-            - "null"
-        strengthMg:
-          type:
-            - number
-            - "null"
-        unitCost:
-          type:
-            - string
-            - "null"
-        currency:
-          type:
-            - string
-            - "null"
-        createdAt:
-          type: string
-        updatedAt:
-          type: string
-        deletedAt:
-          type:
-            - string
-            - "null"
-      required:
-        - id
-        - loggedAt
-        - day
-        - hour
-        - timezone
-        - source
-        - productId
-        - strengthMg
-        - unitCost
-        - currency
-        - createdAt
-        - updatedAt
-        - deletedAt
-    EntitlementInput:
-      type: object
-      properties:
-        premium:
-          type: boolean
-        state:
-          type: string
-          enum:
-            - none
-            - trial
-            - active
-            - grace
-            - expired
-        expiresAt:
-          type:
-            - string
-            - "null"
-        trialUsed:
-          type: boolean
-      required:
-        - premium
-        - state
-        - expiresAt
-        - trialUsed
-    GoalInput:
-      type: object
-      properties:
-        id:
-          type: string
-        type:
-          type: string
-          const: daily_limit
-        status:
-          type: string
-          enum:
-            - active
-            - achieved
-            - ended
-        plans:
-          type: array
-          items:
-            type: object
-            properties:
-              startDate:
-                type: string
-              target:
-                type: integer
-                minimum: -9007199254740991
-                maximum: 9007199254740991
-              stepDown:
-                anyOf:
-                  - type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  - type: "null"
-              stepEveryDays:
-                anyOf:
-                  - type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  - type: "null"
-            required:
-              - startDate
-              - target
-              - stepDown
-              - stepEveryDays
-          description: In order of start date.
-        endedOn:
-          description: The first day without this goal.
-          type:
-            - string
-            - "null"
-        milestones:
-          type: array
-          items:
-            type: object
-            properties:
-              kind:
-                type: string
-                enum:
-                  - first_day_met
-                  - streak_3
-                  - streak_7
-                  - streak_30
-                  - target_lowered
-              reachedAt:
-                type: string
-            required:
-              - kind
-              - reachedAt
-      required:
-        - id
-        - type
-        - status
-        - plans
-        - endedOn
-        - milestones
     ProfileInput:
       type: object
       properties:
@@ -322,7 +289,7 @@ components:
         - goals
         - products
         - entitlement
-    Problem:
+    ProblemInput:
       type: object
       properties:
         code:
@@ -334,6 +301,205 @@ components:
       required:
         - code
         - message
+    LogEntryInput:
+      type: object
+      properties:
+        id:
+          type: string
+        loggedAt:
+          type: string
+        day:
+          type: string
+        hour:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+        timezone:
+          type: string
+        source:
+          type: string
+          enum:
+            - app
+            - widget
+            - manual
+        productId:
+          type:
+            - string
+            - "null"
+        strengthMg:
+          type:
+            - number
+            - "null"
+        unitCost:
+          type:
+            - string
+            - "null"
+        currency:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+        updatedAt:
+          type: string
+        deletedAt:
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - loggedAt
+        - day
+        - hour
+        - timezone
+        - source
+        - productId
+        - strengthMg
+        - unitCost
+        - currency
+        - createdAt
+        - updatedAt
+        - deletedAt
+    Entitlement:
+      type: object
+      properties:
+        premium:
+          type: boolean
+        state:
+          type: string
+          enum:
+            - none
+            - trial
+            - active
+            - grace
+            - expired
+        expiresAt:
+          description: Null when access has no end date.
+          type:
+            - string
+            - "null"
+        trialUsed:
+          type: boolean
+      required:
+        - premium
+        - state
+        - expiresAt
+        - trialUsed
+      additionalProperties: false
+    Offer:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          type: string
+          enum:
+            - trial
+            - plan
+        title:
+          type: string
+        days:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+          description: How long it gives access.
+        price:
+          type: object
+          properties:
+            amount:
+              type: string
+            currency:
+              type: string
+          required:
+            - amount
+            - currency
+          additionalProperties: false
+        sandbox:
+          type: boolean
+          description: A sandbox offer charges nothing, and is labelled so.
+      required:
+        - id
+        - kind
+        - title
+        - days
+        - price
+        - sandbox
+      additionalProperties: false
+    Goal:
+      type: object
+      properties:
+        id:
+          type: string
+        type:
+          type: string
+          const: daily_limit
+        status:
+          type: string
+          enum:
+            - active
+            - achieved
+            - ended
+        plans:
+          type: array
+          items:
+            type: object
+            properties:
+              startDate:
+                type: string
+              target:
+                type: integer
+                minimum: -9007199254740991
+                maximum: 9007199254740991
+              stepDown:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+              stepEveryDays:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+            required:
+              - startDate
+              - target
+              - stepDown
+              - stepEveryDays
+            additionalProperties: false
+          description: In order of start date.
+        endedOn:
+          description: The first day without this goal.
+          type:
+            - string
+            - "null"
+        milestones:
+          type: array
+          items:
+            type: object
+            properties:
+              kind:
+                type: string
+                enum:
+                  - first_day_met
+                  - streak_3
+                  - streak_7
+                  - streak_30
+                  - target_lowered
+              reachedAt:
+                type: string
+            required:
+              - kind
+              - reachedAt
+            additionalProperties: false
+      required:
+        - id
+        - type
+        - status
+        - plans
+        - endedOn
+        - milestones
       additionalProperties: false
     Product:
       type: object
@@ -424,167 +590,6 @@ components:
         - status
         - price
       additionalProperties: false
-    LogEntry:
-      type: object
-      properties:
-        id:
-          type: string
-        loggedAt:
-          type: string
-        day:
-          type: string
-        hour:
-          type: integer
-          minimum: -9007199254740991
-          maximum: 9007199254740991
-        timezone:
-          type: string
-        source:
-          type: string
-          enum:
-            - app
-            - widget
-            - manual
-        productId:
-          type:
-            - string
-            - "null"
-        strengthMg:
-          type:
-            - number
-            - "null"
-        unitCost:
-          type:
-            - string
-            - "null"
-        currency:
-          type:
-            - string
-            - "null"
-        createdAt:
-          type: string
-        updatedAt:
-          type: string
-        deletedAt:
-          type:
-            - string
-            - "null"
-      required:
-        - id
-        - loggedAt
-        - day
-        - hour
-        - timezone
-        - source
-        - productId
-        - strengthMg
-        - unitCost
-        - currency
-        - createdAt
-        - updatedAt
-        - deletedAt
-      additionalProperties: false
-    Entitlement:
-      type: object
-      properties:
-        premium:
-          type: boolean
-        state:
-          type: string
-          enum:
-            - none
-            - trial
-            - active
-            - grace
-            - expired
-        expiresAt:
-          type:
-            - string
-            - "null"
-        trialUsed:
-          type: boolean
-      required:
-        - premium
-        - state
-        - expiresAt
-        - trialUsed
-      additionalProperties: false
-    Goal:
-      type: object
-      properties:
-        id:
-          type: string
-        type:
-          type: string
-          const: daily_limit
-        status:
-          type: string
-          enum:
-            - active
-            - achieved
-            - ended
-        plans:
-          type: array
-          items:
-            type: object
-            properties:
-              startDate:
-                type: string
-              target:
-                type: integer
-                minimum: -9007199254740991
-                maximum: 9007199254740991
-              stepDown:
-                anyOf:
-                  - type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  - type: "null"
-              stepEveryDays:
-                anyOf:
-                  - type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  - type: "null"
-            required:
-              - startDate
-              - target
-              - stepDown
-              - stepEveryDays
-            additionalProperties: false
-          description: In order of start date.
-        endedOn:
-          description: The first day without this goal.
-          type:
-            - string
-            - "null"
-        milestones:
-          type: array
-          items:
-            type: object
-            properties:
-              kind:
-                type: string
-                enum:
-                  - first_day_met
-                  - streak_3
-                  - streak_7
-                  - streak_30
-                  - target_lowered
-              reachedAt:
-                type: string
-            required:
-              - kind
-              - reachedAt
-            additionalProperties: false
-      required:
-        - id
-        - type
-        - status
-        - plans
-        - endedOn
-        - milestones
-      additionalProperties: false
     Profile:
       type: object
       properties:
@@ -650,6 +655,79 @@ components:
         - goals
         - products
         - entitlement
+      additionalProperties: false
+    Problem:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        field:
+          type: string
+      required:
+        - code
+        - message
+      additionalProperties: false
+    LogEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        loggedAt:
+          type: string
+        day:
+          type: string
+        hour:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+        timezone:
+          type: string
+        source:
+          type: string
+          enum:
+            - app
+            - widget
+            - manual
+        productId:
+          type:
+            - string
+            - "null"
+        strengthMg:
+          type:
+            - number
+            - "null"
+        unitCost:
+          type:
+            - string
+            - "null"
+        currency:
+          type:
+            - string
+            - "null"
+        createdAt:
+          type: string
+        updatedAt:
+          type: string
+        deletedAt:
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - loggedAt
+        - day
+        - hour
+        - timezone
+        - source
+        - productId
+        - strengthMg
+        - unitCost
+        - currency
+        - createdAt
+        - updatedAt
+        - deletedAt
       additionalProperties: false
 paths:
   /health:
@@ -955,3 +1033,71 @@ paths:
                   - epoch
                   - progress
                 additionalProperties: false
+  /billing/offers:
+    get:
+      summary: List the trial and plans that this account can take
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  offers:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Offer"
+                    description: Empty when nothing is on sale.
+                required:
+                  - offers
+                additionalProperties: false
+  /billing/sandbox/purchase:
+    post:
+      summary: Take an offer without paying, where the sandbox is on
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                offerId:
+                  type: string
+                  maxLength: 64
+              required:
+                - offerId
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+  /billing/sandbox/state:
+    put:
+      summary: Set the entitlement's state, where the sandbox is on
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                state:
+                  type: string
+                  enum:
+                    - none
+                    - trial
+                    - active
+                    - grace
+                    - expired
+              required:
+                - state
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"

@@ -1,4 +1,5 @@
 CREATE TYPE "public"."entitlement_state" AS ENUM('none', 'trial', 'active', 'grace', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."insight_kind" AS ENUM('trend', 'peak_time', 'suggestion', 'milestone');--> statement-breakpoint
 CREATE TYPE "public"."entry_source" AS ENUM('app', 'widget', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."friendship_status" AS ENUM('pending', 'accepted', 'declined');--> statement-breakpoint
 CREATE TYPE "public"."goal_status" AS ENUM('active', 'achieved', 'ended');--> statement-breakpoint
@@ -31,6 +32,24 @@ CREATE TABLE "entitlements" (
 	"state" "entitlement_state" NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"trial_used" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "coach_runs" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"made_for" date NOT NULL,
+	"refresh_day" date NOT NULL,
+	"refreshes" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "insights" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"kind" "insight_kind" NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	"period_start" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "log_entries" (
@@ -108,6 +127,24 @@ CREATE TABLE "user_products" (
 	CONSTRAINT "user_products_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "note_reports" (
+	"rating_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "note_reports_rating_id_user_id_pk" PRIMARY KEY("rating_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"reviewed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_rating_per_product" UNIQUE("user_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL
 );
@@ -119,6 +156,8 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_runs" ADD CONSTRAINT "coach_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insights" ADD CONSTRAINT "insights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -129,8 +168,13 @@ ALTER TABLE "milestones" ADD CONSTRAINT "milestones_goal_id_goals_id_fk" FOREIGN
 ALTER TABLE "products" ADD CONSTRAINT "products_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_products" ADD CONSTRAINT "user_products_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_products" ADD CONSTRAINT "user_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_reports" ADD CONSTRAINT "note_reports_rating_id_ratings_id_fk" FOREIGN KEY ("rating_id") REFERENCES "public"."ratings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_reports" ADD CONSTRAINT "note_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_awaiting_purge" ON "users" USING btree ("deleted_requested_at") WHERE "users"."deleted_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "insights_by_user" ON "insights" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entries_by_change" ON "log_entries" USING btree ("user_id","change_number");--> statement-breakpoint
 CREATE INDEX "entries_by_day" ON "log_entries" USING btree ("user_id","day");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -140,4 +184,6 @@ CREATE INDEX "friendships_by_addressee" ON "friendships" USING btree ("addressee
 CREATE INDEX "goals_by_user" ON "goals" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_running_goal" ON "goals" USING btree ("user_id") WHERE "goals"."ended_on" is null;--> statement-breakpoint
 CREATE INDEX "products_by_author" ON "products" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "reports_by_user" ON "note_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ratings_by_product" ON "ratings" USING btree ("product_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");
