@@ -27,7 +27,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             onPress={() => onChange(option.value)}
             className="grow px-0.5 py-1"
           >
-            <View className={cx('grow justify-center rounded-sm px-2', selected && 'bg-line')}>
+            <View className={cx('grow justify-center rounded-sm px-0.5', selected && 'bg-line')}>
               <Text
                 variant="small"
                 weight="medium"
