@@ -1033,6 +1033,37 @@ paths:
                   - epoch
                   - progress
                 additionalProperties: false
+  /push-token:
+    put:
+      summary: Save this phone's push token, taking it from any account that had it
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                token:
+                  type: string
+                  maxLength: 1024
+                  pattern: ^[!-~]+$
+                platform:
+                  type: string
+                  enum:
+                    - ios
+                    - android
+                    - web
+              required:
+                - token
+                - platform
+      responses:
+        "204":
+          description: Default Response
+    delete:
+      summary: Forget this phone's push token
+      responses:
+        "204":
+          description: Default Response
   /billing/offers:
     get:
       summary: List the trial and plans that this account can take

@@ -127,6 +127,13 @@ CREATE TABLE "user_products" (
 	CONSTRAINT "user_products_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "note_reports" (
 	"rating_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -168,6 +175,8 @@ ALTER TABLE "milestones" ADD CONSTRAINT "milestones_goal_id_goals_id_fk" FOREIGN
 ALTER TABLE "products" ADD CONSTRAINT "products_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_products" ADD CONSTRAINT "user_products_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_products" ADD CONSTRAINT "user_products_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_reports" ADD CONSTRAINT "note_reports_rating_id_ratings_id_fk" FOREIGN KEY ("rating_id") REFERENCES "public"."ratings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "note_reports" ADD CONSTRAINT "note_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -184,6 +193,8 @@ CREATE INDEX "friendships_by_addressee" ON "friendships" USING btree ("addressee
 CREATE INDEX "goals_by_user" ON "goals" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_running_goal" ON "goals" USING btree ("user_id") WHERE "goals"."ended_on" is null;--> statement-breakpoint
 CREATE INDEX "products_by_author" ON "products" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "push_tokens_by_user" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_by_session" ON "push_tokens" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "reports_by_user" ON "note_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "ratings_by_product" ON "ratings" USING btree ("product_id","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");
