@@ -745,6 +745,258 @@ paths:
                 required:
                   - ok
                 additionalProperties: false
+  /sign-in/send-code:
+    post:
+      summary: Email a one-time code
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                deviceKey:
+                  description: A random value that the device keeps. Once it has signed in, it has
+                    its own limits.
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+              required:
+                - email
+      responses:
+        "204":
+          description: Default Response
+  /sign-in/code:
+    post:
+      summary: Sign in or sign up with a code
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                code:
+                  type: string
+                  minLength: 6
+                  maxLength: 6
+                password:
+                  description: Becomes the password, and signs every other device out.
+                  type: string
+                googleTicket:
+                  description: Joins a Google identity to the account.
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+                deviceKey:
+                  description: A random value that the device keeps. Once it has signed in, it has
+                    its own limits.
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+              required:
+                - email
+                - code
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  token:
+                    type: string
+                required:
+                  - token
+                additionalProperties: false
+  /sign-in/password:
+    post:
+      summary: Sign in with a password
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 254
+                  pattern: ^(?:[A-Za-z0-9_'+\-]+\.)*[A-Za-z0-9_'+\-]*[A-Za-z0-9_+-]@(?:[A-Za-z0-9][A-Za-z0-9\-]*\.)+[A-Za-z]{2,}$
+                password:
+                  type: string
+                  minLength: 1
+                deviceKey:
+                  description: A random value that the device keeps. Once it has signed in, it has
+                    its own limits.
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+              required:
+                - email
+                - password
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  token:
+                    type: string
+                required:
+                  - token
+                additionalProperties: false
+  /me/password:
+    put:
+      summary: Set the password with an emailed code, and sign every other device out
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                code:
+                  type: string
+                  minLength: 6
+                  maxLength: 6
+                password:
+                  type: string
+                deviceKey:
+                  description: A random value that the device keeps. Once it has signed in, it has
+                    its own limits.
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+              required:
+                - code
+                - password
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+  /sign-in/google/start:
+    post:
+      summary: Get the address of Google's sign-in page
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                challenge:
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+                  description: SHA-256, in base64url, of a verifier the app keeps.
+                returnTo:
+                  type: string
+                  maxLength: 2048
+              required:
+                - challenge
+                - returnTo
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  url:
+                    type: string
+                required:
+                  - url
+                additionalProperties: false
+  /sign-in/google/callback:
+    get:
+      summary: Where Google sends the browser, which goes on to the app with a
+        single-use code
+      parameters:
+        - schema:
+            default: ""
+            type: string
+            pattern: ^[\w-]{43,128}$
+          in: query
+          name: state
+          required: true
+      responses:
+        "302":
+          description: Default Response
+  /sign-in/google/finish:
+    post:
+      summary: Trade the single-use code and its verifier for a session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                code:
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+                verifier:
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+                deviceKey:
+                  description: A random value that the device keeps. Once it has signed in, it has
+                    its own limits.
+                  type: string
+                  pattern: ^[\w-]{43,128}$
+              required:
+                - code
+                - verifier
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                anyOf:
+                  - type: object
+                    properties:
+                      token:
+                        type: string
+                    required:
+                      - token
+                    additionalProperties: false
+                  - type: object
+                    properties:
+                      email:
+                        type: string
+                      googleTicket:
+                        type: string
+                    required:
+                      - email
+                      - googleTicket
+                    additionalProperties: false
+                    description: Google does not vouch for this address. Sign in to it by code, with
+                      the ticket.
+  /sessions/current:
+    delete:
+      summary: Sign this device out
+      responses:
+        "204":
+          description: Default Response
+  /sessions:
+    delete:
+      summary: Sign every device out
+      responses:
+        "204":
+          description: Default Response
   /me:
     get:
       summary: Read the account

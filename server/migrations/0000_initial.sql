@@ -162,6 +162,48 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "google_tickets" (
+	"ticket_hash" text PRIMARY KEY NOT NULL,
+	"address_hash" text NOT NULL,
+	"google_subject" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "google_visits" (
+	"state" text PRIMARY KEY NOT NULL,
+	"nonce" text NOT NULL,
+	"pkce_verifier" text NOT NULL,
+	"app_challenge" text NOT NULL,
+	"return_to" text NOT NULL,
+	"hand_back_hash" text,
+	"callback_query" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "google_visits_hand_back_hash_unique" UNIQUE("hand_back_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "known_devices" (
+	"device_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text NOT NULL,
+	"holder" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_address_hash_holder_pk" PRIMARY KEY("address_hash","holder")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_tries" (
+	"subject_hash" text NOT NULL,
+	"holder" text NOT NULL,
+	"limit_name" text NOT NULL,
+	"used" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_tries_subject_hash_holder_limit_name_pk" PRIMARY KEY("subject_hash","holder","limit_name")
+);
+--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_runs" ADD CONSTRAINT "coach_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "insights" ADD CONSTRAINT "insights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +224,7 @@ ALTER TABLE "note_reports" ADD CONSTRAINT "note_reports_user_id_users_id_fk" FOR
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_devices" ADD CONSTRAINT "known_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_awaiting_purge" ON "users" USING btree ("deleted_requested_at") WHERE "users"."deleted_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "insights_by_user" ON "insights" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "entries_by_change" ON "log_entries" USING btree ("user_id","change_number");--> statement-breakpoint
@@ -197,4 +240,5 @@ CREATE INDEX "push_tokens_by_user" ON "push_tokens" USING btree ("user_id");--> 
 CREATE INDEX "push_tokens_by_session" ON "push_tokens" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "reports_by_user" ON "note_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "ratings_by_product" ON "ratings" USING btree ("product_id","created_at");--> statement-breakpoint
-CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "known_devices_by_user" ON "known_devices" USING btree ("user_id");

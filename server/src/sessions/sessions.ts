@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@pouch/shared/days';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { accountDeleted, Refusal } from '../http/refusal';
@@ -17,11 +17,20 @@ export interface Caller {
 
 export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
+export const randomToken = () => randomBytes(32).toString('base64url');
+
 export async function openSession({ db, now }: Context, userId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = randomToken();
   const expiresAt = new Date(now() + SESSION_MS);
   await db.insert(sessions).values({ tokenHash: hashToken(token), userId, expiresAt });
   return token;
+}
+
+/** Whoever calls this emits `sessions-ended` once it is committed. */
+export async function endSessions({ db }: Context, userId: string, exceptTokenHash = '') {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, exceptTokenHash)));
 }
 
 /** Gives a function that names a token's owner, or refuses with 401. */
