@@ -1007,6 +1007,121 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+    put:
+      summary: Create or rewrite the profile; an omitted optional field keeps its value
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                displayName:
+                  type: string
+                  pattern: "[^\\s\\p{Cf}]"
+                handle:
+                  type: string
+                  minLength: 3
+                  maxLength: 20
+                  pattern: ^[a-z0-9_]*$
+                currency:
+                  type: string
+                  pattern: ^[A-Z]{3}$
+                timezone:
+                  type: string
+                timezonePinned:
+                  type: boolean
+                shareWithFriends:
+                  type: boolean
+                showOnLeaderboard:
+                  type: boolean
+                defaultProductId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                    - type: "null"
+              required:
+                - displayName
+                - handle
+                - currency
+                - timezone
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+    patch:
+      summary: Change fields of the profile
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                displayName:
+                  type: string
+                  pattern: "[^\\s\\p{Cf}]"
+                handle:
+                  type: string
+                  minLength: 3
+                  maxLength: 20
+                  pattern: ^[a-z0-9_]*$
+                currency:
+                  type: string
+                  pattern: ^[A-Z]{3}$
+                timezone:
+                  type: string
+                timezonePinned:
+                  type: boolean
+                shareWithFriends:
+                  type: boolean
+                showOnLeaderboard:
+                  type: boolean
+                defaultProductId:
+                  anyOf:
+                    - type: string
+                      format: uuid
+                      pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+                    - type: "null"
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+  /me/handle-check:
+    get:
+      summary: Tell whether the user could take a handle
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: query
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  handle:
+                    type: string
+                  available:
+                    type: boolean
+                required:
+                  - handle
+                  - available
+                additionalProperties: false
   /log-entries/{id}:
     put:
       summary: Write an entry, and get the version that won
@@ -1285,6 +1400,252 @@ paths:
                   - epoch
                   - progress
                 additionalProperties: false
+  /products:
+    get:
+      summary: Search the catalogue by brand, name, flavour and strength
+      parameters:
+        - schema:
+            default: ""
+            type: string
+          in: query
+          name: q
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  products:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Product"
+                  more:
+                    type: boolean
+                    description: "True when more match than are listed: narrow the search."
+                required:
+                  - products
+                  - more
+                additionalProperties: false
+    post:
+      summary: "Add a product: usable at once, and listed for others once approved"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                brand:
+                  type: string
+                  minLength: 1
+                name:
+                  type: string
+                  minLength: 1
+                flavour:
+                  description: Defaults to the name.
+                  type: string
+                strengthMg:
+                  type: number
+                  minimum: 0
+                  maximum: 200
+                pouchesPerCan:
+                  anyOf:
+                    - type: integer
+                      minimum: 1
+                      maximum: 50
+                    - type: "null"
+              required:
+                - brand
+                - name
+                - strengthMg
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  productId:
+                    type: string
+                  alreadyListed:
+                    type: boolean
+                    description: True when the catalogue had it, and nothing was added.
+                  me:
+                    $ref: "#/components/schemas/Me"
+                required:
+                  - productId
+                  - alreadyListed
+                  - me
+                additionalProperties: false
+  /products/{id}/price:
+    put:
+      summary: Set what the user pays for a product
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                pricePerCan:
+                  type: string
+                  pattern: ^\d{1,7}(\.\d{1,6})?$
+                pouchesPerCan:
+                  type: integer
+                  minimum: 1
+                  maximum: 50
+                currency:
+                  description: Defaults to the user's.
+                  type: string
+                  pattern: ^[A-Z]{3}$
+              required:
+                - pricePerCan
+                - pouchesPerCan
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+    delete:
+      summary: Clear a product's price
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+  /goals:
+    post:
+      summary: Start a goal, ending the running one today
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                target:
+                  type: integer
+                  minimum: 0
+                  maximum: 100
+                startDate:
+                  type: string
+                  format: date
+                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                stepDown:
+                  default: null
+                  anyOf:
+                    - type: integer
+                      minimum: 1
+                      maximum: 100
+                    - type: "null"
+                stepEveryDays:
+                  default: null
+                  anyOf:
+                    - type: integer
+                      minimum: 1
+                      maximum: 365
+                    - type: "null"
+              required:
+                - target
+                - startDate
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+  /goals/{id}:
+    put:
+      summary: Change the running goal's limit from a start date on
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                target:
+                  type: integer
+                  minimum: 0
+                  maximum: 100
+                startDate:
+                  type: string
+                  format: date
+                  pattern: ^(?:(?:\d\d[2468][048]|\d\d[13579][26]|\d\d0[48]|[02468][048]00|[13579][26]00)-02-29|\d{4}-(?:(?:0[13578]|1[02])-(?:0[1-9]|[12]\d|3[01])|(?:0[469]|11)-(?:0[1-9]|[12]\d|30)|(?:02)-(?:0[1-9]|1\d|2[0-8])))$
+                stepDown:
+                  default: null
+                  anyOf:
+                    - type: integer
+                      minimum: 1
+                      maximum: 100
+                    - type: "null"
+                stepEveryDays:
+                  default: null
+                  anyOf:
+                    - type: integer
+                      minimum: 1
+                      maximum: 365
+                    - type: "null"
+              required:
+                - target
+                - startDate
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+    delete:
+      summary: End the running goal; past days keep their limits
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: id
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
   /push-token:
     put:
       summary: Save this phone's push token, taking it from any account that had it

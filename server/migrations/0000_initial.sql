@@ -97,7 +97,9 @@ CREATE TABLE "goals" (
 	"user_id" uuid NOT NULL,
 	"status" "goal_status" DEFAULT 'active' NOT NULL,
 	"plans" jsonb NOT NULL,
-	"ended_on" date
+	"ended_on" date,
+	"reviewed_through" date,
+	"reviewed_change" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "milestones" (

@@ -1,6 +1,7 @@
 import { GOAL_STATUSES, MILESTONE_KINDS, type Plan } from '@pouch/shared/goals/schemas';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   date,
   index,
   integer,
@@ -26,6 +27,9 @@ export const goals = pgTable(
     status: goalStatus().notNull().default('active'),
     plans: jsonb().$type<Plan[]>().notNull(),
     endedOn: date(),
+    // The last day, and the user's change counter, that milestones were looked for with.
+    reviewedThrough: date(),
+    reviewedChange: bigint({ mode: 'number' }),
   },
   (table) => [
     index('goals_by_user').on(table.userId),

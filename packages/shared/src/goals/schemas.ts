@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { daySchema } from '../days';
+import { wholeNumber } from '../typed-number';
 
 export const GOAL_STATUSES = ['active', 'achieved', 'ended'] as const;
 
@@ -9,6 +11,8 @@ export const MILESTONE_KINDS = [
   'streak_30',
   'target_lowered',
 ] as const;
+
+export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
 
 const planSchema = z.object({
   startDate: z.string(),
@@ -32,3 +36,19 @@ export const goalSchema = z
   .meta({ id: 'Goal' });
 
 export type Goal = z.infer<typeof goalSchema>;
+
+export const targetSchema = wholeNumber('The daily limit', 0, 100);
+export const stepDownSchema = wholeNumber('The step', 1, 100);
+export const stepEveryDaysSchema = wholeNumber('Days between steps', 1, 365);
+
+export const planWriteSchema = z
+  .object({
+    target: targetSchema,
+    startDate: daySchema,
+    stepDown: stepDownSchema.nullable().default(null),
+    stepEveryDays: stepEveryDaysSchema.nullable().default(null),
+  })
+  .refine((plan) => (plan.stepDown === null) === (plan.stepEveryDays === null), {
+    path: ['stepEveryDays'],
+    error: 'A step-down plan needs both the step and the days between steps.',
+  });

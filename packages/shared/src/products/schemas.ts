@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { amountSchema, currencySchema } from '../money';
+import { lineOfText } from '../text';
+import { wholeNumber } from '../typed-number';
 
 const MAX_STRENGTH_MG = 200;
+export const MAX_SEARCH_LENGTH = 80;
 
 export const strengthSchema = z
   .number('Enter the strength as a number, in mg per pouch.')
@@ -36,3 +40,32 @@ export const ownProductSchema = productSchema
   .meta({ id: 'OwnProduct' });
 
 export type OwnProduct = z.infer<typeof ownProductSchema>;
+
+export const canSizeSchema = wholeNumber('Pouches per can', 1, 50);
+
+export const priceWriteSchema = z.object({
+  pricePerCan: amountSchema,
+  pouchesPerCan: canSizeSchema,
+  currency: currencySchema.optional().describe("Defaults to the user's."),
+});
+
+export type PriceWrite = z.infer<typeof priceWriteSchema>;
+
+export const suggestionSchema = z.object({
+  brand: lineOfText('The brand', 40).min(1, 'Enter the brand.'),
+  name: lineOfText('The name', 60).min(1, 'Enter the name on the can.'),
+  flavour: lineOfText('The flavour', 60).optional().describe('Defaults to the name.'),
+  strengthMg: strengthSchema,
+  pouchesPerCan: canSizeSchema.nullish(),
+});
+
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+export const searchTextSchema = lineOfText('A search', MAX_SEARCH_LENGTH).default('');
+
+export const cataloguePageSchema = z.object({
+  products: z.array(productSchema),
+  more: z.boolean().describe('True when more match than are listed: narrow the search.'),
+});
+
+export type CataloguePage = z.infer<typeof cataloguePageSchema>;

@@ -1,0 +1,64 @@
+import { ENTRY_PROBLEMS } from '@pouch/shared/entries/rules';
+import type { PriceWrite, Suggestion } from '@pouch/shared/products/schemas';
+import { isSameProduct } from '@pouch/shared/products/search';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { Refusal } from '../http/refusal';
+import { type Queries, withUserLocked } from '../profile/with-user-locked';
+import { listedFor } from './queries';
+import { products, userProducts } from './tables';
+
+const MAX_UNAPPROVED_PRODUCTS = 50;
+
+const ownRow = (userId: string, productId: string) =>
+  and(eq(userProducts.userId, userId), eq(userProducts.productId, productId));
+
+/** Makes a product one of the user's own. It stays theirs even if the operator delists it later. */
+export async function keepProduct(tx: Queries, userId: string, productId: string, field?: string) {
+  if (await tx.$count(userProducts, ownRow(userId, productId))) return;
+  if (!(await tx.$count(products, and(eq(products.id, productId), listedFor(userId))))) {
+    throw new Refusal(field ? 422 : 404, { ...ENTRY_PROBLEMS.unknownProduct, field });
+  }
+  await tx.insert(userProducts).values({ userId, productId }).onConflictDoNothing();
+}
+
+export const setPrice = (context: Context, userId: string, productId: string, price: PriceWrite) =>
+  withUserLocked(context, userId, async (tx, user) => {
+    await keepProduct(tx, userId, productId);
+    await tx
+      .update(userProducts)
+      .set({ ...price, currency: price.currency ?? user.currency })
+      .where(ownRow(userId, productId));
+  });
+
+export const clearPrice = ({ db }: Context, userId: string, productId: string) =>
+  db
+    .update(userProducts)
+    .set({ pricePerCan: null, pouchesPerCan: null, currency: null })
+    .where(ownRow(userId, productId));
+
+async function insertSuggestion(tx: Queries, userId: string, suggestion: Suggestion) {
+  const [added] = await tx
+    .insert(products)
+    .values({ ...suggestion, flavour: suggestion.flavour || suggestion.name, createdBy: userId })
+    .returning();
+  if (!added) throw new Error('An insert always returns its row.');
+  return added;
+}
+
+/** Adds a pending product, unless the user's catalogue has it already, so a retry is harmless. */
+export const suggestProduct = (context: Context, userId: string, suggestion: Suggestion) =>
+  withUserLocked(context, userId, async (tx) => {
+    const listed = await tx.select().from(products).where(listedFor(userId));
+    const existing = listed.find((product) => isSameProduct(product, suggestion));
+    const unapproved = listed.filter(({ status }) => status !== 'approved');
+    if (!existing && unapproved.length >= MAX_UNAPPROVED_PRODUCTS) {
+      throw new Refusal(409, {
+        code: 'too_many_products',
+        message: `You can have ${MAX_UNAPPROVED_PRODUCTS} products of your own. Add more once some are approved.`,
+      });
+    }
+    const { id } = existing ?? (await insertSuggestion(tx, userId, suggestion));
+    await keepProduct(tx, userId, id);
+    return { productId: id, alreadyListed: existing !== undefined };
+  });
