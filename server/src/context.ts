@@ -14,6 +14,8 @@ import type { Database } from './database/database';
 export interface Events {
   /** Entries, last sync, goal or profile changed: whatever friends may see of this user. */
   'progress-changed': [userId: string];
+  /** The user's own lists of friends, requests or blocks changed. */
+  'friends-changed': [userId: string];
   /** One or more of the user's sessions ended. */
   'sessions-ended': [userId: string];
   /** Friendships still exist at this point; the purge removes them later. */

@@ -54,7 +54,8 @@ export async function readChanges(
     .crossJoin(syncEpoch)
     .where(eq(users.id, userId));
   if (!head) throw accountDeleted();
-  const since = cursor?.[0] === head.epoch ? cursor[1] : 0;
+  const isRestored = cursor !== undefined && cursor[0] !== head.epoch;
+  const since = cursor && !isRestored ? cursor[1] : 0;
   const rows = await db
     .select()
     .from(logEntries)
@@ -65,7 +66,7 @@ export async function readChanges(
   const hasMore = rows.length > page.length;
   const reached = page.at(-1)?.changeNumber ?? since;
   // A phone pulls after it has sent everything, so the last page completes a sync.
-  if (!hasMore) {
+  if (!hasMore && !isRestored) {
     await db
       .update(users)
       .set({ lastSyncedAt: new Date(now()) })

@@ -9,7 +9,7 @@ export function createFaultSwitch() {
     set(next: Fault | undefined) {
       fault = next;
     },
-    attach(app: FastifyInstance) {
+    attach: (app: FastifyInstance) => {
       app.addHook('onRequest', async ({ routeOptions, headers }, reply) => {
         const isApiCall = routeOptions.schema?.response && !headers.accept?.includes('text/html');
         if (!fault || !isApiCall) return;
