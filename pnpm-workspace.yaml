@@ -13,7 +13,7 @@ onlyBuiltDependencies:
 
 catalog:
   '@playwright/test': ^1.64.1
-  '@tanstack/react-query': ^5.90.0
+  '@tanstack/react-query': 5.104.5
   '@types/node': ^20.19.0
   fast-check: ^4.3.0
   typescript: ~5.9.3
