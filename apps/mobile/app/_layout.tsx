@@ -1,12 +1,15 @@
 import '~/styles/globals.css';
-import { Stack } from 'expo-router';
+import { SessionGate } from '~/components/domain/session/session-gate';
+import { client } from '~/lib/client';
 import { Providers } from '~/providers';
-import { stackOptions } from '~/styles/stack-options';
+
+// The database opens while the fonts load.
+void client.start();
 
 export default function RootLayout() {
   return (
     <Providers>
-      <Stack screenOptions={stackOptions} />
+      <SessionGate />
     </Providers>
   );
 }

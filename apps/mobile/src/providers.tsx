@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { AppFrame } from '~/components/layout/app-frame';
 import { ConfirmHost } from '~/components/patterns/confirm';
 import { SheetHost } from '~/components/ui/sheet-host';
 import { ToastHost } from '~/components/ui/toast';
+import { client } from '~/lib/client';
 import { fontFiles } from '~/styles/font-files';
 
 /** Expo Router provides the safe area. A context that sheets need goes outside SheetHost. */
@@ -18,13 +20,15 @@ export function Providers({ children }: { children: ReactNode }) {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <AppFrame>
-          <SheetHost>
-            {children}
-            <ConfirmHost />
-          </SheetHost>
-          <ToastHost />
-        </AppFrame>
+        <QueryClientProvider client={client.queries}>
+          <AppFrame>
+            <SheetHost>
+              {children}
+              <ConfirmHost />
+            </SheetHost>
+            <ToastHost />
+          </AppFrame>
+        </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

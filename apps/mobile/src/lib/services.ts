@@ -1,0 +1,3 @@
+import type { AccountService } from '@pouch/core/account';
+
+export const services: AccountService[] = [];
