@@ -3,293 +3,12 @@ info:
   title: Pouch Tracker API
   version: "1"
 components:
+  securitySchemes:
+    session:
+      type: http
+      scheme: bearer
   schemas:
-    EntitlementInput:
-      type: object
-      properties:
-        premium:
-          type: boolean
-        state:
-          type: string
-          enum:
-            - none
-            - trial
-            - active
-            - grace
-            - expired
-        expiresAt:
-          description: Null when access has no end date.
-          type:
-            - string
-            - "null"
-        trialUsed:
-          type: boolean
-      required:
-        - premium
-        - state
-        - expiresAt
-        - trialUsed
-    OfferInput:
-      type: object
-      properties:
-        id:
-          type: string
-        kind:
-          type: string
-          enum:
-            - trial
-            - plan
-        title:
-          type: string
-        days:
-          type: integer
-          minimum: -9007199254740991
-          maximum: 9007199254740991
-          description: How long it gives access.
-        price:
-          type: object
-          properties:
-            amount:
-              type: string
-            currency:
-              type: string
-          required:
-            - amount
-            - currency
-        sandbox:
-          type: boolean
-          description: A sandbox offer charges nothing, and is labelled so.
-      required:
-        - id
-        - kind
-        - title
-        - days
-        - price
-        - sandbox
-    GoalInput:
-      type: object
-      properties:
-        id:
-          type: string
-        type:
-          type: string
-          const: daily_limit
-        status:
-          type: string
-          enum:
-            - active
-            - achieved
-            - ended
-        plans:
-          type: array
-          items:
-            type: object
-            properties:
-              startDate:
-                type: string
-              target:
-                type: integer
-                minimum: -9007199254740991
-                maximum: 9007199254740991
-              stepDown:
-                anyOf:
-                  - type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  - type: "null"
-              stepEveryDays:
-                anyOf:
-                  - type: integer
-                    minimum: -9007199254740991
-                    maximum: 9007199254740991
-                  - type: "null"
-            required:
-              - startDate
-              - target
-              - stepDown
-              - stepEveryDays
-          description: In order of start date.
-        endedOn:
-          description: The first day without this goal.
-          type:
-            - string
-            - "null"
-        milestones:
-          type: array
-          items:
-            type: object
-            properties:
-              kind:
-                type: string
-                enum:
-                  - first_day_met
-                  - streak_3
-                  - streak_7
-                  - streak_30
-                  - target_lowered
-              reachedAt:
-                type: string
-            required:
-              - kind
-              - reachedAt
-      required:
-        - id
-        - type
-        - status
-        - plans
-        - endedOn
-        - milestones
-    ProductInput:
-      type: object
-      properties:
-        id:
-          type: string
-        brand:
-          type: string
-        name:
-          type: string
-        flavour:
-          type: string
-        strengthMg:
-          type: number
-        pouchesPerCan:
-          anyOf:
-            - type: integer
-              minimum: -9007199254740991
-              maximum: 9007199254740991
-            - type: "null"
-          description: The maker's can size, when it is known.
-        status:
-          type: string
-          enum:
-            - pending
-            - approved
-            - rejected
-      required:
-        - id
-        - brand
-        - name
-        - flavour
-        - strengthMg
-        - pouchesPerCan
-        - status
-    OwnProductInput:
-      type: object
-      properties:
-        id:
-          type: string
-        brand:
-          type: string
-        name:
-          type: string
-        flavour:
-          type: string
-        strengthMg:
-          type: number
-        pouchesPerCan:
-          anyOf:
-            - type: integer
-              minimum: -9007199254740991
-              maximum: 9007199254740991
-            - type: "null"
-          description: The maker's can size, when it is known.
-        status:
-          type: string
-          enum:
-            - pending
-            - approved
-            - rejected
-        price:
-          anyOf:
-            - type: object
-              properties:
-                pricePerCan:
-                  type: string
-                pouchesPerCan:
-                  type: integer
-                  minimum: -9007199254740991
-                  maximum: 9007199254740991
-                currency:
-                  type: string
-              required:
-                - pricePerCan
-                - pouchesPerCan
-                - currency
-            - type: "null"
-      required:
-        - id
-        - brand
-        - name
-        - flavour
-        - strengthMg
-        - pouchesPerCan
-        - status
-        - price
-    ProfileInput:
-      type: object
-      properties:
-        handle:
-          type: string
-        displayName:
-          type: string
-        currency:
-          type: string
-        timezone:
-          type: string
-        timezonePinned:
-          type: boolean
-          description: When false, the zone follows the phone.
-        shareWithFriends:
-          type: boolean
-        showOnLeaderboard:
-          type: boolean
-        defaultProductId:
-          type:
-            - string
-            - "null"
-      required:
-        - handle
-        - displayName
-        - currency
-        - timezone
-        - timezonePinned
-        - shareWithFriends
-        - showOnLeaderboard
-        - defaultProductId
-    MeInput:
-      type: object
-      properties:
-        id:
-          type: string
-        email:
-          type: string
-        hasPassword:
-          type: boolean
-        profile:
-          anyOf:
-            - $ref: "#/components/schemas/ProfileInput"
-            - type: "null"
-          description: Null before onboarding.
-        goals:
-          type: array
-          items:
-            $ref: "#/components/schemas/GoalInput"
-          description: Oldest first. Only the last can still be running.
-        products:
-          type: array
-          items:
-            $ref: "#/components/schemas/OwnProductInput"
-        entitlement:
-          $ref: "#/components/schemas/EntitlementInput"
-      required:
-        - id
-        - email
-        - hasPassword
-        - profile
-        - goals
-        - products
-        - entitlement
-    ProblemInput:
+    Problem:
       type: object
       properties:
         code:
@@ -301,65 +20,7 @@ components:
       required:
         - code
         - message
-    LogEntryInput:
-      type: object
-      properties:
-        id:
-          type: string
-        loggedAt:
-          type: string
-        day:
-          type: string
-        hour:
-          type: integer
-          minimum: -9007199254740991
-          maximum: 9007199254740991
-        timezone:
-          type: string
-        source:
-          type: string
-          enum:
-            - app
-            - widget
-            - manual
-        productId:
-          type:
-            - string
-            - "null"
-        strengthMg:
-          type:
-            - number
-            - "null"
-        unitCost:
-          type:
-            - string
-            - "null"
-        currency:
-          type:
-            - string
-            - "null"
-        createdAt:
-          type: string
-        updatedAt:
-          type: string
-        deletedAt:
-          type:
-            - string
-            - "null"
-      required:
-        - id
-        - loggedAt
-        - day
-        - hour
-        - timezone
-        - source
-        - productId
-        - strengthMg
-        - unitCost
-        - currency
-        - createdAt
-        - updatedAt
-        - deletedAt
+      additionalProperties: false
     Entitlement:
       type: object
       properties:
@@ -656,19 +317,6 @@ components:
         - products
         - entitlement
       additionalProperties: false
-    Problem:
-      type: object
-      properties:
-        code:
-          type: string
-        message:
-          type: string
-        field:
-          type: string
-      required:
-        - code
-        - message
-      additionalProperties: false
     LogEntry:
       type: object
       properties:
@@ -732,6 +380,8 @@ components:
 paths:
   /health:
     get:
+      summary: "Tell whether the server can serve: 503 while its database is down"
+      security: []
       responses:
         "200":
           description: Default Response
@@ -745,6 +395,12 @@ paths:
                 required:
                   - ok
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sign-in/send-code:
     post:
       summary: Email a one-time code
@@ -767,9 +423,16 @@ paths:
                   pattern: ^[\w-]{43,128}$
               required:
                 - email
+      security: []
       responses:
         "204":
           description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sign-in/code:
     post:
       summary: Sign in or sign up with a code
@@ -804,6 +467,7 @@ paths:
               required:
                 - email
                 - code
+      security: []
       responses:
         "200":
           description: Default Response
@@ -817,6 +481,12 @@ paths:
                 required:
                   - token
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sign-in/password:
     post:
       summary: Sign in with a password
@@ -843,6 +513,7 @@ paths:
               required:
                 - email
                 - password
+      security: []
       responses:
         "200":
           description: Default Response
@@ -856,6 +527,12 @@ paths:
                 required:
                   - token
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /me/password:
     put:
       summary: Set the password with an emailed code, and sign every other device out
@@ -887,6 +564,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sign-in/google/start:
     post:
       summary: Get the address of Google's sign-in page
@@ -907,6 +590,7 @@ paths:
               required:
                 - challenge
                 - returnTo
+      security: []
       responses:
         "200":
           description: Default Response
@@ -920,6 +604,12 @@ paths:
                 required:
                   - url
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sign-in/google/callback:
     get:
       summary: Where Google sends the browser, which goes on to the app with a
@@ -932,9 +622,16 @@ paths:
           in: query
           name: state
           required: true
+      security: []
       responses:
         "302":
           description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sign-in/google/finish:
     post:
       summary: Trade the single-use code and its verifier for a session
@@ -959,6 +656,7 @@ paths:
               required:
                 - code
                 - verifier
+      security: []
       responses:
         "200":
           description: Default Response
@@ -985,18 +683,36 @@ paths:
                     additionalProperties: false
                     description: Google does not vouch for this address. Sign in to it by code, with
                       the ticket.
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sessions/current:
     delete:
       summary: Sign this device out
       responses:
         "204":
           description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /sessions:
     delete:
       summary: Sign every device out
       responses:
         "204":
           description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /me:
     get:
       summary: Read the account
@@ -1007,6 +723,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
     put:
       summary: Create or rewrite the profile; an omitted optional field keeps its value
       requestBody:
@@ -1053,6 +775,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
     patch:
       summary: Change fields of the profile
       requestBody:
@@ -1094,6 +822,23 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    delete:
+      summary: Delete the account and everything in it
+      responses:
+        "204":
+          description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /me/handle-check:
     get:
       summary: Tell whether the user could take a handle
@@ -1122,6 +867,12 @@ paths:
                   - handle
                   - available
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /log-entries/{id}:
     put:
       summary: Write an entry, and get the version that won
@@ -1203,6 +954,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/LogEntry"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /log-entries/batch:
     post:
       summary: Write many entries, each with its own result
@@ -1317,6 +1074,12 @@ paths:
                 required:
                   - results
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /log-entries:
     get:
       summary: List the entries of a range of local days
@@ -1358,6 +1121,12 @@ paths:
                 required:
                   - entries
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /log-entries/changes:
     get:
       summary: List what changed since a cursor, tombstones included
@@ -1400,6 +1169,12 @@ paths:
                   - epoch
                   - progress
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /products:
     get:
       summary: Search the catalogue by brand, name, flavour and strength
@@ -1429,6 +1204,12 @@ paths:
                   - products
                   - more
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
     post:
       summary: "Add a product: usable at once, and listed for others once approved"
       requestBody:
@@ -1481,6 +1262,12 @@ paths:
                   - alreadyListed
                   - me
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /products/{id}/price:
     put:
       summary: Set what the user pays for a product
@@ -1520,6 +1307,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
     delete:
       summary: Clear a product's price
       parameters:
@@ -1537,6 +1330,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /goals:
     post:
       summary: Start a goal, ending the running one today
@@ -1579,6 +1378,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /goals/{id}:
     put:
       summary: Change the running goal's limit from a start date on
@@ -1629,6 +1434,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
     delete:
       summary: End the running goal; past days keep their limits
       parameters:
@@ -1646,6 +1457,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /push-token:
     put:
       summary: Save this phone's push token, taking it from any account that had it
@@ -1672,11 +1489,23 @@ paths:
       responses:
         "204":
           description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
     delete:
       summary: Forget this phone's push token
       responses:
         "204":
           description: Default Response
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /billing/offers:
     get:
       summary: List the trial and plans that this account can take
@@ -1696,6 +1525,12 @@ paths:
                 required:
                   - offers
                 additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /billing/sandbox/purchase:
     post:
       summary: Take an offer without paying, where the sandbox is on
@@ -1718,6 +1553,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /billing/sandbox/state:
     put:
       summary: Set the entitlement's state, where the sandbox is on
@@ -1745,3 +1586,11 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+security:
+  - session: []

@@ -52,6 +52,10 @@ CREATE TABLE "insights" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_accounts" (
+	"account_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "log_entries" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,

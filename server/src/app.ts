@@ -1,12 +1,17 @@
 import { EventEmitter } from 'node:events';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Config } from './config/config';
 import type { Context } from './context';
 import type { Database } from './database/database';
 import { features } from './features';
-import { answerError, validateWith } from './http/errors';
+import { answerConnectionError, answerError, answerNotFound, validateWith } from './http/errors';
+import { healthRoutes } from './http/health';
+import { acceptOnlyJson } from './http/json-body';
+import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from './http/limits';
+import { loggerOptions } from './http/logging';
+import { guardTransport } from './http/transport';
 import { serveWebApp } from './http/web-app';
 import { requireSessions } from './sessions/guard';
 
@@ -22,10 +27,23 @@ interface AppParts {
 
 export async function buildApp({ config, database, now = Date.now, ...parts }: AppParts) {
   const context: Context = { config, database, db: database.orm, now, events: new EventEmitter() };
-  const app = Fastify({ logger: { level: 'warn' } });
+  const app: FastifyInstance = Fastify({
+    https: config.tls ?? null,
+    trustProxy: config.trustProxy,
+    logger: loggerOptions,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that is already on its way when draining starts is served, not refused.
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+    clientErrorHandler: answerConnectionError,
+  });
   app.setValidatorCompiler<z.ZodType>(({ schema }) => validateWith(schema));
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNotFound);
+  acceptOnlyJson(app);
+  await guardTransport(app, config);
   await parts.beforeRoutes?.(app);
   if (parts.webRoot) await serveWebApp(app, parts.webRoot);
 
@@ -37,12 +55,8 @@ export async function buildApp({ config, database, now = Date.now, ...parts }: A
       done(null, payload);
     });
     requireSessions(api, context);
-    api.get(
-      '/health',
-      { config: { public: true }, schema: { response: { 200: z.object({ ok: z.boolean() }) } } },
-      () => ({ ok: true }),
-    );
-    for (const feature of features) await api.register(async (own) => feature(own, context));
+    for (const feature of [healthRoutes, ...features])
+      await api.register(async (own) => feature(own, context));
   });
   return { app, context };
 }

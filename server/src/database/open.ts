@@ -1,6 +1,9 @@
 import type { Config } from '../config/config';
-import { openEmbedded } from './embedded';
-import { openPostgres } from './postgres';
+import type { Database } from './database';
 
-export const openDatabase = ({ databaseUrl, dataDir }: Config) =>
-  databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
+/** Each engine is loaded only where it is used, which spares the other's memory and start time. */
+export async function openDatabase({ databaseUrl, dataDir }: Config): Promise<Database> {
+  return databaseUrl
+    ? (await import('./postgres')).openPostgres(databaseUrl)
+    : (await import('./embedded')).openEmbedded(dataDir);
+}
