@@ -25,9 +25,17 @@ export const toInstant = (time: number) => new Date(time).toISOString();
 
 const dayOfUtc = (date: Date): Day => date.toISOString().slice(0, 10);
 
-/** What a wall clock in the zone shows. Slow on phones, so entries store the result. */
+/** A date whose UTC fields are what a clock in the zone shows. */
+const wallClockAt = (time: number, timezone: string) =>
+  new Date(time + tzOffset(timezone, new Date(time)) * MINUTE_MS);
+
+/** As HH:mm. */
+export const clockTime = (time: number, timezone: string) =>
+  wallClockAt(time, timezone).toISOString().slice(11, 16);
+
+/** Slow on phones, so entries store the result. */
 export function localTime(time: number, timezone: string): { day: Day; hour: number } {
-  const wallClock = new Date(time + tzOffset(timezone, new Date(time)) * MINUTE_MS);
+  const wallClock = wallClockAt(time, timezone);
   return { day: dayOfUtc(wallClock), hour: wallClock.getUTCHours() };
 }
 

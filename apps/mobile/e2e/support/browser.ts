@@ -11,7 +11,7 @@ export const launchOptions: LaunchOptions = {
   executablePath:
     process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', FIND_CHROMIUM]).toString().trim(),
   // Skia draws through WebGL, which a machine without a GPU has only in software.
-  args: ['--enable-unsafe-swiftshader'],
+  args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
 };
 
 export const PHONE: BrowserContextOptions = {
