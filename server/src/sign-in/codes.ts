@@ -7,7 +7,6 @@ import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 import { type Mail, sendMail } from '../mail/mailer';
 import { refundTry, spendTry } from './limits';
-import { describeOutage } from './outage';
 import { matchesHash, slowHash } from './slow-hash';
 import { signInCodes } from './tables';
 import type { Visitor } from './visitor';
@@ -33,7 +32,7 @@ export async function sendCode(context: Context, visitor: Visitor, log: FastifyB
   try {
     await sendMail(context.config, codeMail(visitor.email, code));
   } catch (error) {
-    log.warn(describeOutage(error), 'the mail server did not take a sign-in code');
+    log.warn({ err: error }, 'the mail server did not take a sign-in code');
     await refundTry(context, 'send', { addressHash, holder });
     throw new Refusal(503, {
       code: 'mail_unavailable',

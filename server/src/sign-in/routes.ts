@@ -12,12 +12,12 @@ import {
 import { z } from 'zod';
 import { readMe } from '../accounts/read-me';
 import type { Feature } from '../context';
+import { repeatWhileListening } from '../http/repeat';
 import { changePassword, signInByCode, signInByPassword } from './by-email';
 import { sendCode } from './codes';
 import { withDeviceKey } from './device-key';
 import { forgetExpired } from './forget-expired';
 import { googleRoutes } from './google/routes';
-import { describeOutage } from './outage';
 import { identifyVisitor } from './visitor';
 
 const TIDY_EVERY_MS = 15 * MINUTE_MS;
@@ -91,9 +91,5 @@ export const signInRoutes: Feature = (api, context) => {
   );
 
   googleRoutes(api, context);
-
-  const tidying = setInterval(() => {
-    forgetExpired(context).catch((error) => api.log.warn(describeOutage(error), 'tidying failed'));
-  }, TIDY_EVERY_MS).unref();
-  api.addHook('onClose', () => clearInterval(tidying));
+  repeatWhileListening(api, TIDY_EVERY_MS, () => forgetExpired(context));
 };

@@ -11,7 +11,6 @@ import type { Api, Context } from '../../context';
 import { Refusal } from '../../http/refusal';
 import { withDeviceKey } from '../device-key';
 import { refundTry, spendTry } from '../limits';
-import { describeOutage } from '../outage';
 import { hashClient } from '../visitor';
 import { signInByGoogle } from './identities';
 import { CALLBACK_PATH, connectGoogle } from './provider';
@@ -30,7 +29,7 @@ function returnAddresses({ publicUrl, isLocal, port }: Config) {
 }
 
 const refuseWith = (status: number, log: FastifyBaseLogger) => (error: unknown) => {
-  log.warn(describeOutage(error), 'Google sign-in failed');
+  log.warn({ err: error }, 'Google sign-in failed');
   throw new Refusal(status, {
     code: 'google_failed',
     message: 'Google sign-in did not go through. Try again, or continue with email.',

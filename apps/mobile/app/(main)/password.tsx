@@ -1,0 +1,5 @@
+import { ChangePasswordScreen } from '~/components/domain/sign-in/change-password-screen';
+
+export default function Password() {
+  return <ChangePasswordScreen />;
+}

@@ -1,0 +1,5 @@
+import { GoogleReturnScreen } from '~/components/domain/sign-in/google-return-screen';
+
+export default function Google() {
+  return <GoogleReturnScreen />;
+}

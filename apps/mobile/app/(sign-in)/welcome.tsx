@@ -1,0 +1,5 @@
+import { WelcomeScreen } from '~/components/domain/sign-in/welcome-screen';
+
+export default function Welcome() {
+  return <WelcomeScreen />;
+}
