@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import {
+  addDays,
+  clockTime,
+  daysBetween,
+  eachDay,
+  HOUR_MS,
+  instantSchema,
+  monthOf,
+  timeOn,
+  timezoneSchema,
+  weekEnding,
+} from './days';
+
+test('periods follow the calendar', () => {
+  expect(weekEnding('2027-01-06')).toEqual({ from: '2026-12-31', to: '2027-01-06' });
+  expect(eachDay(monthOf('2028-02-10'))).toHaveLength(29);
+  expect(daysBetween('2026-03-22', '2026-04-05')).toBe(14);
+});
+
+test.each([
+  ['Europe/Stockholm', '2026-03-29', 23],
+  ['Europe/Stockholm', '2026-10-25', 25],
+  ['America/Santiago', '2026-09-06', 23],
+  ['Australia/Lord_Howe', '2026-10-04', 23.5],
+])('in %s, %s has %d hours', (zone, day, hours) => {
+  expect((timeOn(addDays(day, 1), zone) - timeOn(day, zone)) / HOUR_MS).toBe(hours);
+});
+
+test('a wall-clock time survives the round trip in a zone with minutes in its offset', () => {
+  expect(clockTime(timeOn('2026-09-16', 'Asia/Kathmandu', 0, 10), 'Asia/Kathmandu')).toBe('00:10');
+});
+
+test('zones and instants come out in one spelling', () => {
+  expect(timezoneSchema.parse(' europe/stockholm ')).toBe('Europe/Stockholm');
+  expect(timezoneSchema.parse('Asia/Kolkata')).toBe('Asia/Kolkata');
+  expect(instantSchema.parse('2026-09-15T19:00:00.123456-05:00')).toBe('2026-09-16T00:00:00.123Z');
+});
