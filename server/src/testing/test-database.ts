@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { adoptPglite } from '../database/embedded';
@@ -23,9 +24,16 @@ export async function createPostgresDatabase(serverUrl = POSTGRES_URL) {
   };
 }
 
+async function createPglite() {
+  const template = process.env.TEST_PGLITE_TEMPLATE;
+  return PGlite.create({
+    loadDataDir: template ? new Blob([await readFile(template)]) : undefined,
+  });
+}
+
 export async function openTestDatabase(url: string | undefined) {
   if (url) return { url, database: await openPostgres(url) };
-  if (!POSTGRES_URL) return { database: await adoptPglite(await PGlite.create()) };
+  if (!POSTGRES_URL) return { database: await adoptPglite(await createPglite()) };
   const created = await createPostgresDatabase();
   return { ...created, database: await openPostgres(created.url) };
 }
