@@ -52,7 +52,11 @@ export function createApi(device: Device, session?: ApiSession): Api {
     const sentAt = device.now();
     const { response, body } = await exchange(device, request);
     const serverTime = Number(response.headers.get('server-time'));
-    if (serverTime) session?.onClockOffset?.(Math.round(serverTime - (sentAt + device.now()) / 2));
+    const roundTrip = device.now() - sentAt;
+    // An app that was suspended meanwhile, or whose clock was set, learns nothing about the offset.
+    if (serverTime && roundTrip >= 0 && roundTrip <= REQUEST_TIMEOUT_MS) {
+      session?.onClockOffset?.(Math.round(serverTime - sentAt - roundTrip / 2));
+    }
     if (response.ok) return new Response(body || null, { status: response.status });
 
     // Anything but our own refusal is a proxy or a captive portal, and must sign nobody out.

@@ -151,6 +151,8 @@ async function play({ clockErrors, steps }) {
     do await at.deliver();
     while (at.link.held);
   }
+  // An edit of a version stamped at the very edge of the allowed drift needs the clock to move on.
+  server.setTime(time + 1000);
   for (const at of phones) {
     await syncFully(at);
     for (const { id } of await at.phone.account.sync.waiting(99)) {

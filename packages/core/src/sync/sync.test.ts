@@ -127,6 +127,13 @@ test('a clock that jumps ahead traps neither an edit nor an undo', async () => {
   expect(await phone.account.sync.countWaiting()).toBe(0);
 });
 
+test('an answer that waited while the app was suspended does not skew later stamps', async () => {
+  intercept = () => server.setTime(START + 6 * HOUR_MS);
+  await phone.account.sync.run();
+  const [{ updatedAt }] = await logOffline(1);
+  expect(Date.parse(updatedAt)).toBe(START + 6 * HOUR_MS);
+});
+
 test('an entry whose product the server lacks goes up without it', async () => {
   await phone.account.logbook.add({ product: { id: randomUUID(), strengthMg: 4 } });
   await phone.account.sync.run();
