@@ -1,10 +1,14 @@
 import type { Account } from '@pouch/core/account';
-import { useSyncExternalStore } from 'react';
+import { onboardingStep, watchOnboarding } from '@pouch/core/profile/onboarding';
+import { useCallback, useSyncExternalStore } from 'react';
 
-const never = () => () => {};
+export function useOnboardingStep(account: Account | undefined) {
+  const watch = useCallback(
+    (notify: () => void) => (account ? watchOnboarding(account, notify) : () => {}),
+    [account],
+  );
+  return useSyncExternalStore(watch, () => (account ? onboardingStep(account) : null));
+}
 
 export const useIsOnboarding = (account: Account | undefined) =>
-  useSyncExternalStore(
-    account?.me.subscribe ?? never,
-    () => account?.me.getState().profile === null,
-  );
+  useOnboardingStep(account) !== null;

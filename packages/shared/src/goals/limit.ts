@@ -52,3 +52,6 @@ export const editPlans = (plans: readonly Plan[], edit: Plan, today: Day): Plan[
   ...plans.filter(({ startDate }) => startDate < edit.startDate && startDate <= today),
   edit,
 ];
+
+export const nextLimitChange = (plans: readonly Plan[], today: Day) =>
+  limitChanges(plans).find(({ from }) => from > today);

@@ -27,7 +27,14 @@ export const zoneCity = (zone: string) => zone.replace(/.*\//, '').replaceAll('_
 export const timezoneChoices = (): Choice[] =>
   timezones.map((zone) => ({ value: zone, title: zoneCity(zone), detail: zone }));
 
-export function searchChoices(choices: readonly Choice[], text: string): Choice[] {
+/** Those that match the text, with the current one first. */
+export function searchChoices(choices: readonly Choice[], text: string, current?: string) {
   const wanted = foldText(text).trim();
-  return choices.filter(({ title, detail }) => foldText(`${title} ${detail}`).includes(wanted));
+  const found = choices.filter(({ title, detail }) =>
+    foldText(`${title} ${detail}`).includes(wanted),
+  );
+  return [
+    ...found.filter(({ value }) => value === current),
+    ...found.filter(({ value }) => value !== current),
+  ];
 }

@@ -1,0 +1,5 @@
+import { GoalsScreen } from '~/components/domain/goals/goals-screen';
+
+export default function GoalsRoute() {
+  return <GoalsScreen />;
+}

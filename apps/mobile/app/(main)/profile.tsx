@@ -1,0 +1,5 @@
+import { ProfileScreen } from '~/components/domain/settings/profile-screen';
+
+export default function ProfileRoute() {
+  return <ProfileScreen />;
+}

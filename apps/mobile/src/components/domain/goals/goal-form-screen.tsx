@@ -1,0 +1,30 @@
+import { runningGoal } from '@pouch/shared/goals/limit';
+import { useState } from 'react';
+import { Screen } from '~/components/layout/screen';
+import { Button } from '~/components/ui/button';
+import { Text } from '~/components/ui/text';
+import { useMe } from '~/hooks/use-account';
+import { useDiscardGuard } from '~/hooks/use-discard-guard';
+import { GoalFields, useGoalForm } from './goal-form';
+
+export function GoalFormScreen({ mode }: { mode: 'new' | 'edit' }) {
+  // As it was on opening, so that the screen does not change under its own save.
+  const [running] = useState(runningGoal(useMe().goals));
+  const form = useGoalForm(mode === 'edit' ? running : undefined, () => leave());
+  const leave: () => void = useDiscardGuard(form.dirty);
+  return (
+    <Screen
+      title={form.isEdit ? 'Edit goal' : 'New goal'}
+      footer={<Button label="Save goal" busy={form.busy} onPress={form.submit} />}
+    >
+      {running && (
+        <Text variant="small" tone="secondary">
+          {form.isEdit
+            ? 'Your streak and milestones carry on.'
+            : 'Your current goal ends today. The streak and milestones start afresh.'}
+        </Text>
+      )}
+      <GoalFields form={form} />
+    </Screen>
+  );
+}

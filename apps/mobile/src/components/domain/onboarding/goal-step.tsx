@@ -1,0 +1,23 @@
+import { Row } from '~/components/layout/stack';
+import { Button } from '~/components/ui/button';
+import { GoalFields, useGoalForm } from '../goals/goal-form';
+import { StepScreen } from './step-screen';
+
+export function GoalStep({ onDone }: { onDone: () => void }) {
+  const form = useGoalForm(undefined, onDone);
+  return (
+    <StepScreen
+      step="goal"
+      title="Want a daily limit?"
+      line="Start near what you use today. Not sure? Log for a few days first."
+      footer={
+        <Row align="stretch">
+          <Button grow variant="outline" label="Skip for now" onPress={onDone} />
+          <Button grow label="Set goal" busy={form.busy} onPress={form.submit} />
+        </Row>
+      }
+    >
+      <GoalFields form={form} />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Product } from '@pouch/shared/products/schemas';
+import { router } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Screen } from '~/components/layout/screen';
+import { BlankState } from '~/components/patterns/blank-state';
+import { ErrorState } from '~/components/patterns/error-state';
+import { List } from '~/components/patterns/list';
+import { IconButton } from '~/components/ui/icon-button';
+import { Sheet } from '~/components/ui/sheet';
+import { Text } from '~/components/ui/text';
+import { useProfileChange } from '~/hooks/use-profile-change';
+import { formatPouches } from '~/lib/format';
+import { OwnProductCard } from './own-product-card';
+import { PriceSheet } from './price-sheet';
+import { ProductChooser } from './product-chooser';
+import { useProductUsage } from './use-product-usage';
+
+export function PouchesScreen() {
+  const { totals, usage } = useProductUsage();
+  const { profile, change } = useProfileChange();
+  const [pricing, setPricing] = useState<Product | null>(null);
+  const [isChoosing, setChoosing] = useState(false);
+
+  return (
+    <Screen
+      title="My Pouches"
+      scroll={false}
+      action={
+        <IconButton icon={Plus} label="Add a product" onPress={() => router.push('/add-product')} />
+      }
+    >
+      {totals.isError && <ErrorState error={totals.error} onRetry={totals.refetch} />}
+      {usage && (
+        <List
+          cards
+          data={usage.used}
+          keyExtractor={({ product }) => product.id}
+          renderItem={({ item }) => (
+            <OwnProductCard
+              {...item}
+              isDefault={item.product.id === profile.defaultProductId}
+              onEditPrice={() => setPricing(item.product)}
+              onMakeDefault={() => change({ defaultProductId: item.product.id })}
+            />
+          )}
+          ListEmptyComponent={
+            <BlankState
+              icon={Package}
+              title="No products yet"
+              line="Choose what you use, and each pouch you log is counted here."
+              action={{ label: 'Choose a product', onPress: () => setChoosing(true) }}
+            />
+          }
+          ListFooterComponent={
+            usage.withoutProduct > 0 ? (
+              <Text variant="small" tone="muted" align="center" className="pt-4">
+                {formatPouches(usage.withoutProduct)} logged without a product
+              </Text>
+            ) : null
+          }
+        />
+      )}
+      <PriceSheet product={pricing} onClose={() => setPricing(null)} />
+      <Sheet tall open={isChoosing} title="Default product" onClose={() => setChoosing(false)}>
+        <ProductChooser
+          onChoose={(product) =>
+            change({ defaultProductId: product?.id }, { onSuccess: () => setChoosing(false) })
+          }
+        />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { savePrice } from '@pouch/core/products/writes';
+import { productLabel } from '@pouch/shared/products/label';
+import type { Product } from '@pouch/shared/products/schemas';
+import { Button } from '~/components/ui/button';
+import { Sheet } from '~/components/ui/sheet';
+import { Text } from '~/components/ui/text';
+import { useAccount } from '~/hooks/use-account';
+import { PriceFields, usePriceForm } from './price-form';
+
+type Props = { product: Product | null; onClose: () => void };
+
+/** Open while it has a product. */
+export function PriceSheet({ product, onClose }: Props) {
+  if (!product) return null;
+  return (
+    <Sheet open title={productLabel(product)} onClose={onClose}>
+      <PriceEditor product={product} onSaved={onClose} />
+    </Sheet>
+  );
+}
+
+function PriceEditor({ product, onSaved }: { product: Product; onSaved: () => void }) {
+  const account = useAccount();
+  const form = usePriceForm(product, async (price) => {
+    await savePrice(account, product.id, price);
+    onSaved();
+  });
+  return (
+    <>
+      <Text variant="small" tone="secondary">
+        Applies from now on. Pouches you have already logged keep their cost.
+      </Text>
+      <PriceFields form={form} />
+      <Button label="Save price" busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { cataloguePageSchema } from '@pouch/shared/products/schemas';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
+import type { Account } from '../account';
+import { answer } from '../api/api';
+import { TRANSIENT } from '../api/query-cache';
+
+export const catalogueQuery = ({ api }: Account, q: string) =>
+  queryOptions({
+    ...TRANSIENT,
+    queryKey: ['catalogue', q],
+    queryFn: () => answer(api.GET('/products', { params: { query: { q } } }), cataloguePageSchema),
+    placeholderData: keepPreviousData,
+  });
