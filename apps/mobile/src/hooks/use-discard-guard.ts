@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect } from 'react';
 import { goBack } from '~/components/layout/screen';
 import { confirm } from '~/components/patterns/confirm';
 
@@ -12,17 +12,13 @@ const DISCARD = {
   danger: true,
 };
 
-/** Asks before a screen with unsaved input is left. Gives the way out for after a save. */
-export function useDiscardGuard(hasUnsaved: boolean) {
+/** Asks before a form's screen is left with unsaved input, and leaves it once that is saved. */
+export function useDiscardGuard({ dirty }: { dirty: boolean }, isSaved: boolean) {
   const navigation = useNavigation();
-  const isSaved = useRef(false);
-  usePreventRemove(hasUnsaved, ({ data }) => {
-    const leave = () => navigation.dispatch(data.action);
-    if (isSaved.current) leave();
-    else void confirm(DISCARD).then((isSure) => isSure && leave());
+  usePreventRemove(dirty && !isSaved, ({ data }) => {
+    void confirm(DISCARD).then((isSure) => isSure && navigation.dispatch(data.action));
   });
-  return () => {
-    isSaved.current = true;
-    goBack();
-  };
+  useEffect(() => {
+    if (isSaved) goBack();
+  }, [isSaved]);
 }

@@ -1,4 +1,6 @@
 import type { Day, DayRange } from '@pouch/shared/days';
+import type { LimitSpan } from '@pouch/shared/goals/limit';
+import type { Misses } from '@pouch/shared/goals/progress';
 import { fromMicros, type Money } from '@pouch/shared/money';
 import type { Database } from '../storage/database';
 import { type LocalEntry, SELECT_ENTRIES } from './local-entry';
@@ -46,6 +48,18 @@ export function createHistory({ query }: Database, account: number) {
         from dayTotals where ${IN_RANGE} order by day`,
         range,
       ),
+
+    /** How many days are over the limit of the span that they fall in, and the last of them. */
+    async daysOver(spans: readonly LimitSpan[]): Promise<Misses> {
+      const [over] = await query<Misses>(
+        `select count(*) as count, max(day) as last
+        from (select value ->> 'from' as opens, value ->> 'to' as closes, value ->> 'limit' as most
+          from json_each(?)) cross join dayTotals
+        where account = ? and day between opens and closes and dayTotals.count > most`,
+        [JSON.stringify(spans), account],
+      );
+      return over ?? { count: 0, last: null };
+    },
 
     async hourCounts(range: DayRange) {
       const rows = await inRange<{ day: Day; hours: string }>(

@@ -1,11 +1,9 @@
 import type { Day } from '@pouch/shared/days';
-import { goalProgress } from '@pouch/shared/goals/progress';
+import { limitSpans } from '@pouch/shared/goals/limit';
+import { progressAfter } from '@pouch/shared/goals/progress';
 import type { Plan } from '@pouch/shared/goals/schemas';
 import type { History } from '../entries/history';
 
+/** One row comes back from SQLite, however many years the goal has run. */
 export const readGoalProgress = async (history: History, plans: readonly Plan[], today: Day) =>
-  goalProgress(
-    plans,
-    await history.dayTotals({ from: plans[0]?.startDate ?? today, to: today }),
-    today,
-  );
+  progressAfter(plans, await history.daysOver(limitSpans(plans, today)), today);

@@ -1,4 +1,4 @@
-import { addDays, type Day, daysBetween } from '../days';
+import { addDays, type Day, type DayRange, daysBetween } from '../days';
 import type { Goal, Plan } from './schemas';
 
 function planLimitOn({ startDate, target, stepDown, stepEveryDays }: Plan, day: Day) {
@@ -55,3 +55,14 @@ export const editPlans = (plans: readonly Plan[], edit: Plan, today: Day): Plan[
 
 export const nextLimitChange = (plans: readonly Plan[], today: Day) =>
   limitChanges(plans).find(({ from }) => from > today);
+
+export type LimitSpan = DayRange & { limit: number };
+
+/** The runs of days that share a limit, from the start up to today. */
+export const limitSpans = (plans: readonly Plan[], today: Day): LimitSpan[] =>
+  limitChanges(plans)
+    .filter(({ from }) => from <= today)
+    .map((change, index, all) => {
+      const next = all[index + 1];
+      return { ...change, to: next ? addDays(next.from, -1) : today };
+    });

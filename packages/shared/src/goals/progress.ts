@@ -31,23 +31,33 @@ export interface GoalProgress {
   percentMet: number | null;
 }
 
-/** Takes the counts from the goal's start to today. Null when the goal has yet to start. */
-export function goalProgress(
+/** The days over their limit up to and including today. Nothing else about them matters. */
+export interface Misses {
+  count: number;
+  last: Day | null;
+}
+
+/** Null when the goal has yet to start. */
+export function progressAfter(
   plans: readonly Plan[],
-  counts: readonly DayCount[],
+  { count, last }: Misses,
   today: Day,
 ): GoalProgress | null {
   const start = plans[0]?.startDate;
   if (start === undefined || start > today) return null;
-  const missed = missedDays(limitChanges(plans), counts).filter((day) => day <= today);
-  const lastMissed = missed.at(-1);
   const finishedDays = daysBetween(start, today);
-  const metDays = finishedDays - missed.length + (lastMissed === today ? 1 : 0);
+  const metDays = finishedDays - count + (last === today ? 1 : 0);
   return {
-    streak: lastMissed ? daysBetween(lastMissed, today) : finishedDays + 1,
+    streak: last ? daysBetween(last, today) : finishedDays + 1,
     finishedDays,
     metDays,
     // Rounded down, so that 100% means every day.
     percentMet: finishedDays > 0 ? Math.floor((metDays * 100) / finishedDays) : null,
   };
+}
+
+/** The same from each day's count, where no database can sum up the misses. */
+export function goalProgress(plans: readonly Plan[], counts: readonly DayCount[], today: Day) {
+  const missed = missedDays(limitChanges(plans), counts).filter((day) => day <= today);
+  return progressAfter(plans, { count: missed.length, last: missed.at(-1) ?? null }, today);
 }

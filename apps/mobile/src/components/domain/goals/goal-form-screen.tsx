@@ -10,8 +10,9 @@ import { GoalFields, useGoalForm } from './goal-form';
 export function GoalFormScreen({ mode }: { mode: 'new' | 'edit' }) {
   // As it was on opening, so that the screen does not change under its own save.
   const [running] = useState(runningGoal(useMe().goals));
-  const form = useGoalForm(mode === 'edit' ? running : undefined, () => leave());
-  const leave: () => void = useDiscardGuard(form.dirty);
+  const [isSaved, setSaved] = useState(false);
+  const form = useGoalForm(mode === 'edit' ? running : undefined, () => setSaved(true));
+  useDiscardGuard(form, isSaved);
   return (
     <Screen
       title={form.isEdit ? 'Edit goal' : 'New goal'}

@@ -1,4 +1,5 @@
 import { changeProfile } from '@pouch/core/profile/writes';
+import { useState } from 'react';
 import { Screen } from '~/components/layout/screen';
 import { Button } from '~/components/ui/button';
 import { useAccount } from '~/hooks/use-account';
@@ -7,11 +8,12 @@ import { IdentityFields, useIdentityForm } from './identity-form';
 
 export function ProfileScreen() {
   const account = useAccount();
+  const [isSaved, setSaved] = useState(false);
   const form = useIdentityForm(async (identity) => {
     await changeProfile(account, identity);
-    leave();
+    setSaved(true);
   });
-  const leave: () => void = useDiscardGuard(form.dirty);
+  useDiscardGuard(form, isSaved);
   return (
     <Screen title="Profile" footer={<Button label="Save" busy={form.busy} onPress={form.submit} />}>
       <IdentityFields form={form} />

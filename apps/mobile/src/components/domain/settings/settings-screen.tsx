@@ -9,6 +9,7 @@ import { ListRow } from '~/components/patterns/list-row';
 import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { RowGroup } from '~/components/patterns/row-group';
 import { Text } from '~/components/ui/text';
+import { SignInSettings } from '../sign-in/sign-in-settings';
 import { PrivacySwitches } from './privacy-switches';
 import { ProfileHeader } from './profile-header';
 import { RegionSettings } from './region-settings';
@@ -29,6 +30,7 @@ export function SettingsScreen() {
         <PrivacySwitches />
       </Section>
       <RegionSettings />
+      <SignInSettings />
       <Section label="Your data">
         <RowGroup>
           <ListRow icon={Shield} title="Privacy policy" onPress={() => router.push('/privacy')} />
