@@ -1268,6 +1268,30 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Problem"
+  /products/brands:
+    get:
+      summary: List the brands with the most products
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  brands:
+                    type: array
+                    items:
+                      type: string
+                required:
+                  - brands
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
   /products/{id}/price:
     put:
       summary: Set what the user pays for a product

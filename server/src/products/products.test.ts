@@ -35,6 +35,18 @@ describe('searching', () => {
     expect(await labels('jalapeño mini')).toEqual(['LOOP Jalapeno Lime Mini · 6.8 mg']);
   });
 
+  test("a brand's own products come first, and only approved brands are offered", async () => {
+    await add({ brand: 'Aaa', name: 'Fresh' });
+    const found = await labels('fre');
+    expect([found[0], found.includes('Aaa Fresh · 8.5 mg')]).toEqual([
+      expect.stringMatching(/^FRE /),
+      true,
+    ]);
+    const { brands } = (await user.call('GET', '/products/brands')).body;
+    expect(brands).toContain('ZYN');
+    expect(brands).not.toContain('Aaa');
+  });
+
   test('wildcards are plain text', async () => {
     await add({ name: '100% Mint' });
     expect(await labels('%')).toEqual(['Göteborgs 100% Mint · 8.5 mg']);

@@ -1,10 +1,11 @@
-import type { CataloguePage, OwnProduct } from '@pouch/shared/products/schemas';
-import { matchesSearch } from '@pouch/shared/products/search';
-import { eq, or, sql } from 'drizzle-orm';
+import type { CataloguePage, OwnProduct, Product } from '@pouch/shared/products/schemas';
+import { foldText, matchesSearch } from '@pouch/shared/products/search';
+import { count, desc, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { products, userProducts } from './tables';
 
 const MAX_SEARCH_RESULTS = 30;
+const MAX_BRANDS = 20;
 
 const shelfOrder = [sql`lower(${products.brand})`, products.name, products.strengthMg];
 
@@ -23,8 +24,22 @@ export async function searchCatalogue(
     .from(products)
     .where(listedFor(userId))
     .orderBy(...shelfOrder);
-  const found = listed.filter(matchesSearch(text));
+  // The brand FRE comes before everybody's Fresh Mint.
+  const typed = `${foldText(text)} `;
+  const isNamed = ({ brand }: Product) => Number(typed.startsWith(`${foldText(brand)} `));
+  const found = listed.filter(matchesSearch(text)).sort((a, b) => isNamed(b) - isNamed(a));
   return { products: found.slice(0, MAX_SEARCH_RESULTS), more: found.length > MAX_SEARCH_RESULTS };
+}
+
+export async function readBrands({ db }: Context): Promise<string[]> {
+  const rows = await db
+    .select({ brand: products.brand })
+    .from(products)
+    .where(eq(products.status, 'approved'))
+    .groupBy(products.brand)
+    .orderBy(desc(count()), products.brand)
+    .limit(MAX_BRANDS);
+  return rows.map(({ brand }) => brand);
 }
 
 export async function readOwnProducts({ db }: Context, userId: string): Promise<OwnProduct[]> {

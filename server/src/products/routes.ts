@@ -1,6 +1,7 @@
 import { meSchema } from '@pouch/shared/me';
 import { addedProductSchema } from '@pouch/shared/products/added';
 import {
+  brandListSchema,
   cataloguePageSchema,
   priceWriteSchema,
   searchTextSchema,
@@ -10,8 +11,8 @@ import { idSchema } from '@pouch/shared/text';
 import { z } from 'zod';
 import { readMe } from '../accounts/read-me';
 import type { Feature } from '../context';
-import { searchCatalogue } from './queries';
-import { clearPrice, setPrice, suggestProduct } from './write-products';
+import { readBrands, searchCatalogue } from './queries';
+import { setPrice, suggestProduct } from './write-products';
 
 const params = z.object({ id: idSchema });
 
@@ -26,6 +27,17 @@ export const productRoutes: Feature = (api, context) => {
       },
     },
     ({ caller, query }) => searchCatalogue(context, caller.id, query.q),
+  );
+
+  api.get(
+    '/products/brands',
+    {
+      schema: {
+        summary: 'List the brands with the most products',
+        response: { 200: brandListSchema },
+      },
+    },
+    async () => ({ brands: await readBrands(context) }),
   );
 
   api.post(
@@ -63,7 +75,7 @@ export const productRoutes: Feature = (api, context) => {
     '/products/:id/price',
     { schema: { summary: "Clear a product's price", params, response: { 200: meSchema } } },
     async ({ caller, params: { id } }) => {
-      await clearPrice(context, caller.id, id);
+      await setPrice(context, caller.id, id, null);
       return readMe(context, caller.id);
     },
   );

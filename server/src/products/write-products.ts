@@ -22,20 +22,22 @@ export async function keepProduct(tx: Queries, userId: string, productId: string
   await tx.insert(userProducts).values({ userId, productId }).onConflictDoNothing();
 }
 
-export const setPrice = (context: Context, userId: string, productId: string, price: PriceWrite) =>
+const NO_PRICE = { pricePerCan: null, pouchesPerCan: null, currency: null };
+
+/** Null clears the price. Either way the product is then among the user's own. */
+export const setPrice = (
+  context: Context,
+  userId: string,
+  productId: string,
+  price: PriceWrite | null,
+) =>
   withUserLocked(context, userId, async (tx, user) => {
     await keepProduct(tx, userId, productId);
     await tx
       .update(userProducts)
-      .set({ ...price, currency: price.currency ?? user.currency })
+      .set(price ? { ...price, currency: price.currency ?? user.currency } : NO_PRICE)
       .where(ownRow(userId, productId));
   });
-
-export const clearPrice = ({ db }: Context, userId: string, productId: string) =>
-  db
-    .update(userProducts)
-    .set({ pricePerCan: null, pouchesPerCan: null, currency: null })
-    .where(ownRow(userId, productId));
 
 async function insertSuggestion(tx: Queries, userId: string, suggestion: Suggestion) {
   const [added] = await tx

@@ -4,6 +4,7 @@ import { addDays, eachDay, localDay } from '../days';
 import { editPlans, limitOn, zeroDate } from './limit';
 import { firstLowering, reviewDays } from './milestones';
 import { goalProgress } from './progress';
+import { offeredPlan } from './typed-plan';
 
 const TODAY = '2026-09-15';
 const day = (offset) => addDays(TODAY, offset);
@@ -35,6 +36,18 @@ describe('limits', () => {
 
   test('an edit moves a start that has not come yet', () => {
     expect(editPlans([plan(3, 10)], plan(9, 10), TODAY)).toEqual([plan(9, 10)]);
+  });
+
+  test("the form offers today and today's limit, or the start that is still to come", () => {
+    const offer = (...plans) => offeredPlan({ plans, endedOn: null }, TODAY);
+    expect(offer(plan(-14, 10, 1, 7), plan(3, 2))).toEqual({
+      target: '8',
+      startDate: TODAY,
+      stepping: true,
+      stepDown: '1',
+      stepEveryDays: '7',
+    });
+    expect(offer(plan(3, 2))).toMatchObject({ target: '2', startDate: day(3), stepping: false });
   });
 
   test('raising a limit is not lowering it', () => {

@@ -31,13 +31,14 @@ export function typedPlanSchema(today: Day): z.ZodType<Plan> {
 
 /** An edit is offered from today at today's limit, or as it stands if it has yet to start. */
 export function offeredPlan(goal: Goal | undefined, today: Day): TypedPlan {
-  const latest = goal?.plans.at(-1);
-  const startDate = latest && latest.startDate > today ? latest.startDate : today;
+  const begun = goal?.plans.filter(({ startDate }) => startDate <= today).at(-1);
+  const plan = begun ?? goal?.plans[0];
+  const startDate = plan && !begun ? plan.startDate : today;
   return {
     target: String((goal && limitOn([goal], startDate)) ?? ''),
     startDate,
-    stepping: Boolean(latest?.stepDown),
-    stepDown: String(latest?.stepDown ?? 1),
-    stepEveryDays: String(latest?.stepEveryDays ?? 7),
+    stepping: Boolean(plan?.stepDown),
+    stepDown: String(plan?.stepDown ?? 1),
+    stepEveryDays: String(plan?.stepEveryDays ?? 7),
   };
 }

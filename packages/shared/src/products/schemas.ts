@@ -69,3 +69,5 @@ export const cataloguePageSchema = z.object({
 });
 
 export type CataloguePage = z.infer<typeof cataloguePageSchema>;
+
+export const brandListSchema = z.object({ brands: z.array(z.string()) });

@@ -1,7 +1,7 @@
 import { runningGoal } from '@pouch/shared/goals/limit';
 import { useState } from 'react';
 import { Screen } from '~/components/layout/screen';
-import { Button } from '~/components/ui/button';
+import { SubmitButton } from '~/components/patterns/submit-button';
 import { Text } from '~/components/ui/text';
 import { useMe } from '~/hooks/use-account';
 import { useDiscardGuard } from '~/hooks/use-discard-guard';
@@ -16,7 +16,7 @@ export function GoalFormScreen({ mode }: { mode: 'new' | 'edit' }) {
   return (
     <Screen
       title={form.isEdit ? 'Edit goal' : 'New goal'}
-      footer={<Button label="Save goal" busy={form.busy} onPress={form.submit} />}
+      footer={<SubmitButton form={form} label="Save goal" />}
     >
       {running && (
         <Text variant="small" tone="secondary">

@@ -7,7 +7,7 @@ import { offeredPlan, typedPlanSchema } from '@pouch/shared/goals/typed-plan';
 import Flag from 'lucide-react-native/icons/flag';
 import { Grid } from '~/components/layout/grid';
 import { Column } from '~/components/layout/stack';
-import { FormError, FormField } from '~/components/patterns/form';
+import { FormField } from '~/components/patterns/form';
 import { SwitchRow } from '~/components/patterns/list-row';
 import { Notice } from '~/components/patterns/notice';
 import { RowGroup } from '~/components/patterns/row-group';
@@ -77,7 +77,7 @@ export function GoalFields({ form }: { form: ReturnType<typeof useGoalForm> }) {
             form={form}
             name="stepDown"
             label="Lower by"
-            suffix="pouches"
+            suffix={form.values.stepDown === '1' ? 'pouch' : 'pouches'}
             inputMode="numeric"
           />
           <FormField
@@ -90,7 +90,6 @@ export function GoalFields({ form }: { form: ReturnType<typeof useGoalForm> }) {
         </Grid>
       )}
       {form.plan && <Notice icon={Flag} message={outlook(form.plan, form.today)} />}
-      <FormError form={form} />
     </Column>
   );
 }

@@ -48,11 +48,11 @@ export function GoalsScreen() {
 
   if (!goal) {
     return (
-      <Screen title="Goal">
+      <Screen title="Goals">
         <BlankState
           icon={Target}
           title="No goal yet"
-          line="Set a daily limit, and lower it step by step if you like."
+          line="Set a daily limit, then lower it in steps."
           action={{ label: 'Set a goal', onPress: startNew }}
         />
       </Screen>
@@ -60,7 +60,7 @@ export function GoalsScreen() {
   }
   return (
     <Screen
-      title="Goal"
+      title="Goals"
       gap={24}
       action={
         <Button

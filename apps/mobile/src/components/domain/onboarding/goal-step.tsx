@@ -1,4 +1,5 @@
 import { Row } from '~/components/layout/stack';
+import { FormError } from '~/components/patterns/form';
 import { Button } from '~/components/ui/button';
 import { GoalFields, useGoalForm } from '../goals/goal-form';
 import { StepScreen } from './step-screen';
@@ -11,10 +12,13 @@ export function GoalStep({ onDone }: { onDone: () => void }) {
       title="Want a daily limit?"
       line="Start near what you use today. Not sure? Log for a few days first."
       footer={
-        <Row align="stretch">
-          <Button grow variant="outline" label="Skip for now" onPress={onDone} />
-          <Button grow label="Set goal" busy={form.busy} onPress={form.submit} />
-        </Row>
+        <>
+          <FormError form={form} />
+          <Row align="stretch">
+            <Button grow variant="outline" label="Skip for now" onPress={onDone} />
+            <Button grow label="Set goal" busy={form.busy} onPress={form.submit} />
+          </Row>
+        </>
       }
     >
       <GoalFields form={form} />

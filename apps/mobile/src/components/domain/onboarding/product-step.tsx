@@ -7,6 +7,7 @@ import type { Product } from '@pouch/shared/products/schemas';
 import { useState } from 'react';
 import { ListRow } from '~/components/patterns/list-row';
 import { RowGroup } from '~/components/patterns/row-group';
+import { SubmitButton } from '~/components/patterns/submit-button';
 import { Button } from '~/components/ui/button';
 import { useAccount, useMe } from '~/hooks/use-account';
 import { formatMg } from '~/lib/format';
@@ -44,7 +45,7 @@ function PriceStep({ product, onChange }: { product: Product; onChange: () => vo
       step="product"
       title="What does a can cost?"
       line="With a price, you also see what you spend."
-      footer={<Button label="Continue" busy={form.busy} onPress={form.submit} />}
+      footer={<SubmitButton form={form} label="Continue" />}
     >
       <RowGroup>
         <ListRow

@@ -1,9 +1,16 @@
 import { goToStep } from '@pouch/core/profile/onboarding';
 import { saveProfile } from '@pouch/core/profile/writes';
+import { signOut } from '@pouch/core/sign-in/sign-out';
 import { currencySchema } from '@pouch/shared/money';
 import { getLocales } from 'expo-localization';
+import { Row } from '~/components/layout/stack';
+import { SubmitButton } from '~/components/patterns/submit-button';
 import { Button } from '~/components/ui/button';
+import { Text } from '~/components/ui/text';
+import { showErrorToast } from '~/components/ui/toast';
 import { useAccount, useMe, useTimezone } from '~/hooks/use-account';
+import { client } from '~/lib/client';
+import { messageOf } from '~/lib/message-of';
 import { IdentityFields, useIdentityForm } from '../settings/identity-form';
 import { StepScreen } from './step-screen';
 
@@ -11,7 +18,7 @@ const localCurrency = () => currencySchema.safeParse(getLocales()[0].currencyCod
 
 export function ProfileStep() {
   const account = useAccount();
-  const { profile } = useMe();
+  const { profile, email } = useMe();
   const timezone = useTimezone();
   const form = useIdentityForm(async (identity) => {
     // Noted first: a profile with no step stored means that onboarding is over.
@@ -25,9 +32,22 @@ export function ProfileStep() {
       step="profile"
       title="What should we call you?"
       line="Others can find your name and handle. Your use stays private unless you share it."
-      footer={<Button label="Continue" busy={form.busy} onPress={form.submit} />}
+      footer={<SubmitButton form={form} label="Continue" />}
     >
       <IdentityFields form={form} />
+      <Row>
+        <Text variant="small" tone="muted" grow>
+          Signed in as {email}
+        </Text>
+        <Button
+          variant="quiet"
+          size="small"
+          label="Sign out"
+          onPress={() =>
+            void signOut(client, account).catch((error) => showErrorToast(messageOf(error)))
+          }
+        />
+      </Row>
     </StepScreen>
   );
 }

@@ -3,8 +3,8 @@ import { productLabel } from '@pouch/shared/products/label';
 import { type Product, suggestionSchema } from '@pouch/shared/products/schemas';
 import { typedStrengthSchema } from '@pouch/shared/products/typed-input';
 import { Column } from '~/components/layout/stack';
-import { FormError, FormField } from '~/components/patterns/form';
-import { Button } from '~/components/ui/button';
+import { FormField } from '~/components/patterns/form';
+import { SubmitButton } from '~/components/patterns/submit-button';
 import { Text } from '~/components/ui/text';
 import { showToast } from '~/components/ui/toast';
 import { useAccount } from '~/hooks/use-account';
@@ -49,8 +49,7 @@ export function AddProductFields({ form }: { form: ReturnType<typeof useAddProdu
         inputMode="decimal"
         hint="European cans often print mg per gram, which is a different figure. 0 is nicotine-free."
       />
-      <FormError form={form} />
-      <Button label="Add product" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Add product" />
     </Column>
   );
 }

@@ -10,7 +10,10 @@ import { Text } from '~/components/ui/text';
 import { useDay } from '~/hooks/use-account';
 import { formatDay, formatMg, formatPouches, formatPrice } from '~/lib/format';
 
-const STATUS_NOTES = { pending: 'Awaiting approval', rejected: 'Not in the catalogue' };
+const STATUS_NOTES = {
+  pending: 'Only you see it until it is approved',
+  rejected: 'Not in the catalogue, but yours to log',
+};
 
 function lastUse(day: Day | null, today: Day) {
   if (day === null) return 'Not logged yet';
@@ -38,6 +41,11 @@ export function OwnProductCard({ product, count, lastUsedOn, isDefault, ...actio
         <Text variant="small" tone="secondary">
           {formatMg(product.strengthMg)} · {canPrice(product)}
         </Text>
+        {product.status !== 'approved' && (
+          <Text variant="caption" weight="regular" tone="muted">
+            {STATUS_NOTES[product.status]}
+          </Text>
+        )}
       </Column>
       <Row justify="between" align="baseline" wrap>
         <Text variant="subheading">{formatPouches(count)}</Text>
@@ -62,7 +70,6 @@ export function OwnProductCard({ product, count, lastUsedOn, isDefault, ...actio
             onPress={actions.onMakeDefault}
           />
         )}
-        {product.status !== 'approved' && <Badge label={STATUS_NOTES[product.status]} />}
       </Row>
     </Card>
   );

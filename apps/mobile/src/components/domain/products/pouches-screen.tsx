@@ -1,5 +1,4 @@
 import type { Product } from '@pouch/shared/products/schemas';
-import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -23,12 +22,18 @@ export function PouchesScreen() {
   const [pricing, setPricing] = useState<Product | null>(null);
   const [isChoosing, setChoosing] = useState(false);
 
+  function take(product: Product | null) {
+    setChoosing(false);
+    setPricing(product);
+    if (product && !profile.defaultProductId) change({ defaultProductId: product.id });
+  }
+
   return (
     <Screen
       title="My Pouches"
       scroll={false}
       action={
-        <IconButton icon={Plus} label="Add a product" onPress={() => router.push('/add-product')} />
+        <IconButton icon={Plus} label="Add to My Pouches" onPress={() => setChoosing(true)} />
       }
     >
       {totals.isError && <ErrorState error={totals.error} onRetry={totals.refetch} />}
@@ -63,12 +68,8 @@ export function PouchesScreen() {
         />
       )}
       <PriceSheet product={pricing} onClose={() => setPricing(null)} />
-      <Sheet tall open={isChoosing} title="Default product" onClose={() => setChoosing(false)}>
-        <ProductChooser
-          onChoose={(product) =>
-            change({ defaultProductId: product?.id }, { onSuccess: () => setChoosing(false) })
-          }
-        />
+      <Sheet tall open={isChoosing} title="Add to My Pouches" onClose={() => setChoosing(false)}>
+        <ProductChooser onChoose={take} />
       </Sheet>
     </Screen>
   );

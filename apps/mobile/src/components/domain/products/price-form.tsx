@@ -5,7 +5,7 @@ import { priceText, typedPriceSchema } from '@pouch/shared/products/typed-input'
 import { useState } from 'react';
 import { z } from 'zod';
 import { Column } from '~/components/layout/stack';
-import { FormError, FormField } from '~/components/patterns/form';
+import { FormField } from '~/components/patterns/form';
 import { RowGroup } from '~/components/patterns/row-group';
 import { useMe } from '~/hooks/use-account';
 import { useForm } from '~/hooks/use-form';
@@ -55,7 +55,6 @@ export function PriceFields({ form }: { form: ReturnType<typeof usePriceForm> })
       <RowGroup>
         <CurrencyRow value={form.currency} onChange={form.setCurrency} />
       </RowGroup>
-      <FormError form={form} />
     </Column>
   );
 }

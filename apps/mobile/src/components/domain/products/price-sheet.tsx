@@ -1,7 +1,7 @@
 import { savePrice } from '@pouch/core/products/writes';
 import { productLabel } from '@pouch/shared/products/label';
 import type { Product } from '@pouch/shared/products/schemas';
-import { Button } from '~/components/ui/button';
+import { SubmitButton } from '~/components/patterns/submit-button';
 import { Sheet } from '~/components/ui/sheet';
 import { Text } from '~/components/ui/text';
 import { useAccount } from '~/hooks/use-account';
@@ -31,7 +31,7 @@ function PriceEditor({ product, onSaved }: { product: Product; onSaved: () => vo
         Applies from now on. Pouches you have already logged keep their cost.
       </Text>
       <PriceFields form={form} />
-      <Button label="Save price" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Save price" />
     </>
   );
 }

@@ -1,25 +1,19 @@
-import { catalogueQuery } from '@pouch/core/products/queries';
 import { productName } from '@pouch/shared/products/label';
 import { MAX_SEARCH_LENGTH, type Product } from '@pouch/shared/products/schemas';
 import { matchesSearch } from '@pouch/shared/products/search';
-import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { Section } from '~/components/layout/section';
 import { Column } from '~/components/layout/stack';
-import { BlankState } from '~/components/patterns/blank-state';
-import { ErrorState } from '~/components/patterns/error-state';
 import { ListRow } from '~/components/patterns/list-row';
-import { LoadingState } from '~/components/patterns/loading-state';
 import { RowGroup } from '~/components/patterns/row-group';
 import { SearchField } from '~/components/patterns/search-field';
 import { Button } from '~/components/ui/button';
 import { Sheet } from '~/components/ui/sheet';
-import { useAccount, useMe } from '~/hooks/use-account';
-import { useSettled } from '~/hooks/use-settled';
+import { useMe } from '~/hooks/use-account';
 import { formatMg } from '~/lib/format';
 import { AddProductForm } from './add-product-form';
+import { BrandChips, CatalogueMatches } from './catalogue-browser';
 
 type Props = {
   /** Null ticks "No product". Left out, that choice is not offered. */
@@ -32,12 +26,9 @@ export function ProductChooser({ selectedId, onChoose }: Props) {
   const { products } = useMe();
   const [text, setText] = useState('');
   const [isAdding, setAdding] = useState(false);
-  const catalogue = useQuery(catalogueQuery(useAccount(), useSettled(text.trim())));
-  const own = products.filter(matchesSearch(text));
-  const others = catalogue.data?.products.filter(
-    ({ id }) => !products.some((product) => product.id === id),
-  );
-  const offersNone = selectedId !== undefined && text === '';
+  const wanted = text.trim();
+  const own = products.filter(matchesSearch(wanted));
+  const offersNone = selectedId !== undefined && !wanted;
 
   const rowOf = (product: Product) => (
     <ListRow
@@ -72,24 +63,10 @@ export function ProductChooser({ selectedId, onChoose }: Props) {
           </RowGroup>
         </Section>
       )}
-      {others && others.length > 0 && (
-        <Section
-          label="Catalogue"
-          note={catalogue.data?.more ? 'There are more. Search to find yours.' : undefined}
-        >
-          <RowGroup>{others.map(rowOf)}</RowGroup>
-        </Section>
-      )}
-      {others?.length === 0 && own.length === 0 && (
-        <BlankState icon={SearchX} title="Nothing matches" line="Try fewer words, or add it." />
-      )}
-      {catalogue.isPending && <LoadingState label="Loading the catalogue" />}
-      {catalogue.isError && !others && (
-        <ErrorState
-          title="The catalogue did not load"
-          error={catalogue.error}
-          onRetry={catalogue.refetch}
-        />
+      {wanted ? (
+        <CatalogueMatches text={wanted} shown={own} rowOf={rowOf} />
+      ) : (
+        <BrandChips onChoose={(brand) => setText(`${brand} `)} />
       )}
       <Button variant="outline" icon={Plus} label="Add a product" onPress={() => setAdding(true)} />
       <Sheet open={isAdding} title="Add a product" onClose={() => setAdding(false)}>

@@ -3,7 +3,7 @@ import { HANDLE_TAKEN, handleSchema, identitySchema } from '@pouch/shared/profil
 import { useQuery } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { Column } from '~/components/layout/stack';
-import { FormError, FormField } from '~/components/patterns/form';
+import { FormField } from '~/components/patterns/form';
 import { TextField } from '~/components/ui/text-field';
 import { useAccount, useMe } from '~/hooks/use-account';
 import { useForm } from '~/hooks/use-form';
@@ -62,7 +62,6 @@ export function IdentityFields({ form }: { form: ReturnType<typeof useIdentityFo
         autoCorrect={false}
         autoComplete="off"
       />
-      <FormError form={form} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { changeProfile } from '@pouch/core/profile/writes';
 import { useState } from 'react';
 import { Screen } from '~/components/layout/screen';
-import { Button } from '~/components/ui/button';
+import { SubmitButton } from '~/components/patterns/submit-button';
 import { useAccount } from '~/hooks/use-account';
 import { useDiscardGuard } from '~/hooks/use-discard-guard';
 import { IdentityFields, useIdentityForm } from './identity-form';
@@ -15,7 +15,7 @@ export function ProfileScreen() {
   });
   useDiscardGuard(form, isSaved);
   return (
-    <Screen title="Profile" footer={<Button label="Save" busy={form.busy} onPress={form.submit} />}>
+    <Screen title="Profile" footer={<SubmitButton form={form} label="Save" />}>
       <IdentityFields form={form} />
     </Screen>
   );
