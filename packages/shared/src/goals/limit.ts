@@ -1,7 +1,7 @@
 import { addDays, type Day, type DayRange, daysBetween } from '../days';
 import type { Goal, Plan } from './schemas';
 
-function planLimitOn({ startDate, target, stepDown, stepEveryDays }: Plan, day: Day) {
+export function planLimitOn({ startDate, target, stepDown, stepEveryDays }: Plan, day: Day) {
   if (!stepDown || !stepEveryDays) return target;
   return Math.max(0, target - stepDown * Math.floor(daysBetween(startDate, day) / stepEveryDays));
 }
