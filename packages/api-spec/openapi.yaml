@@ -377,6 +377,128 @@ components:
         - updatedAt
         - deletedAt
       additionalProperties: false
+    Person:
+      type: object
+      properties:
+        handle:
+          type: string
+        displayName:
+          type: string
+      required:
+        - handle
+        - displayName
+      additionalProperties: false
+    Circle:
+      type: object
+      properties:
+        friends:
+          type: array
+          items:
+            type: object
+            properties:
+              handle:
+                type: string
+              displayName:
+                type: string
+              shares:
+                type: boolean
+              todayCount:
+                anyOf:
+                  - type: integer
+                    minimum: -9007199254740991
+                    maximum: 9007199254740991
+                  - type: "null"
+                description: Null unless they share and have been heard from today.
+            required:
+              - handle
+              - displayName
+              - shares
+              - todayCount
+            additionalProperties: false
+        incoming:
+          type: array
+          items:
+            $ref: "#/components/schemas/Person"
+          description: Requests that wait for your answer.
+        sent:
+          type: array
+          items:
+            $ref: "#/components/schemas/Person"
+          description: Your requests that have not been accepted.
+        blocked:
+          type: array
+          items:
+            $ref: "#/components/schemas/Person"
+      required:
+        - friends
+        - incoming
+        - sent
+        - blocked
+      additionalProperties: false
+    LeaderboardRow:
+      type: object
+      properties:
+        handle:
+          type: string
+        displayName:
+          type: string
+        isYou:
+          type: boolean
+        rank:
+          anyOf:
+            - type: integer
+              minimum: -9007199254740991
+              maximum: 9007199254740991
+            - type: "null"
+          description: Null for someone who has not synced in the period.
+        figures:
+          anyOf:
+            - type: object
+              properties:
+                count:
+                  type: integer
+                  minimum: -9007199254740991
+                  maximum: 9007199254740991
+                  description: Pouches on the days that count.
+                hasGoal:
+                  type: boolean
+                percentUnder:
+                  anyOf:
+                    - type: integer
+                      minimum: -9007199254740991
+                      maximum: 9007199254740991
+                    - type: "null"
+                  description: Negative when over the limit. Null without a goal, or when over a
+                    limit of 0.
+              required:
+                - count
+                - hasGoal
+                - percentUnder
+              additionalProperties: false
+            - type: "null"
+          description: Null without a rank, or unless they share.
+      required:
+        - handle
+        - displayName
+        - isYou
+        - rank
+        - figures
+      additionalProperties: false
+    Leaderboards:
+      type: object
+      properties:
+        daily:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaderboardRow"
+        weekly:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaderboardRow"
+      required:
+        - daily
+        - weekly
+      additionalProperties: false
 paths:
   /health:
     get:
@@ -1610,6 +1732,222 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /friends:
+    get:
+      summary: List friends, requests and blocks
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /people:
+    get:
+      summary: Find a user by their whole handle, so that nobody can list who uses the
+        app
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: query
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  person:
+                    anyOf:
+                      - $ref: "#/components/schemas/Person"
+                      - type: "null"
+                required:
+                  - person
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /friends/{handle}/request:
+    put:
+      summary: Send a friend request
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: path
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /friends/{handle}/accept:
+    post:
+      summary: Accept a friend request
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: path
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /friends/{handle}/decline:
+    post:
+      summary: Decline a request, unknown to its sender
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: path
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /friends/{handle}:
+    delete:
+      summary: Remove a friend, or withdraw a request
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: path
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /blocks/{handle}:
+    put:
+      summary: Block a user, which ends any friendship or request
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: path
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    delete:
+      summary: Lift your block of a user
+      parameters:
+        - schema:
+            type: string
+            minLength: 3
+            maxLength: 20
+            pattern: ^[a-z0-9_]*$
+          in: path
+          name: handle
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Circle"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /leaderboards:
+    get:
+      summary: Rank yourself and the friends who appear, for today and for the last 7
+        days
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Leaderboards"
         default:
           description: Default Response
           content:

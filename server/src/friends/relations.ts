@@ -16,9 +16,11 @@ export const areFriends = (one: Party, other: Party) =>
   sql<boolean>`exists (select from ${friendships}
     where ${friendshipOf(one, other)} and ${eq(friendships.status, 'accepted')})`;
 
+export const blockOf = (blocker: Party, blocked: Party) =>
+  and(eq(blocks.blockerId, blocker), eq(blocks.blockedId, blocked));
+
 const hasBlocked = (blocker: Party, blocked: Party) =>
-  sql`exists (select from ${blocks}
-    where ${eq(blocks.blockerId, blocker)} and ${eq(blocks.blockedId, blocked)})`;
+  sql`exists (select from ${blocks} where ${blockOf(blocker, blocked)})`;
 
 /** The filter for rows of `users` that exist for this viewer: not deleted, and no block either way. */
 export const visibleTo = (viewerId: string) =>
