@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   addDays,
@@ -35,4 +36,16 @@ test('zones and instants come out in one spelling', () => {
   expect(timezoneSchema.parse(' europe/stockholm ')).toBe('Europe/Stockholm');
   expect(timezoneSchema.parse('Asia/Kolkata')).toBe('Asia/Kolkata');
   expect(instantSchema.parse('2026-09-15T19:00:00.123456-05:00')).toBe('2026-09-16T00:00:00.123Z');
+});
+
+test('a run of times reads as Intl reads each, across clock changes', () => {
+  const zone = fc.constantFrom('Europe/Stockholm', 'America/Santiago', 'Australia/Lord_Howe');
+  const month = fc.constantFrom('2026-03-25', '2026-09-01', '2026-10-20');
+  const minutes = fc.integer({ min: 200, max: 900 });
+  const property = fc.property(zone, month, minutes, (timeZone, start, gap) => {
+    const intl = new Intl.DateTimeFormat('sv', { timeZone, timeStyle: 'short' });
+    const times = Array.from({ length: 90 }, (_, n) => Date.parse(start) + n * gap * 60_000);
+    expect(times.map((time) => clockTime(time, timeZone))).toEqual(times.map(intl.format));
+  });
+  fc.assert(property, { seed: 1, numRuns: 40 });
 });

@@ -25,9 +25,24 @@ export const toInstant = (time: number) => new Date(time).toISOString();
 
 const dayOfUtc = (date: Date): Day => date.toISOString().slice(0, 10);
 
+const lastSpans = new Map<string, { start: number; steadyOffset: number | undefined }>();
+
+/** Intl is slow, and entries come in runs: an offset that holds for a whole day is asked for once. */
+function offsetAt(time: number, timezone: string): number {
+  const ask = (at: number) => tzOffset(timezone, new Date(at));
+  const start = Math.floor(time / DAY_MS) * DAY_MS;
+  let span = lastSpans.get(timezone);
+  if (span?.start !== start) {
+    const offset = ask(start);
+    span = { start, steadyOffset: offset === ask(start + DAY_MS) ? offset : undefined };
+    lastSpans.set(timezone, span);
+  }
+  return span.steadyOffset ?? ask(time);
+}
+
 /** A date whose UTC fields are what a clock in the zone shows. */
 const wallClockAt = (time: number, timezone: string) =>
-  new Date(time + tzOffset(timezone, new Date(time)) * MINUTE_MS);
+  new Date(time + offsetAt(time, timezone) * MINUTE_MS);
 
 /** As HH:mm. */
 export const clockTime = (time: number, timezone: string) =>
@@ -110,4 +125,4 @@ export const instantSchema = z.iso
     abort: true,
     error: 'Use a time between the years 2000 and 9998.',
   })
-  .overwrite((text) => toInstant(Date.parse(text)));
+  .overwrite((text) => (/\.\d{3}Z$/.test(text) ? text : toInstant(Date.parse(text))));

@@ -24,6 +24,11 @@ const batchOf = <Item extends z.ZodType>(item: Item) =>
       .max(MAX_BATCH_ENTRIES, `A batch can have at most ${MAX_BATCH_ENTRIES} entries.`),
   });
 
+const hasId = z.custom(
+  (item) => item instanceof Object && 'id' in item && typeof item.id === 'string',
+  'Each entry needs an id.',
+);
+
 /** A bookmark that we gave out: its parts joined by underscores. */
 const bookmarkOf = <Parts extends z.ZodType>(parts: Parts) =>
   z.string().transform((text, check) => {
@@ -49,6 +54,9 @@ const changesQuerySchema = z.object({
 });
 
 export const entryRoutes: Feature = (api, context) => {
+  // Entries are built field by field, so checking them again on the way out only costs time.
+  api.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+
   api.put(
     '/log-entries/:id',
     {
@@ -76,7 +84,7 @@ export const entryRoutes: Feature = (api, context) => {
         response: { 200: batchResultSchema },
       },
       // Entries are checked one by one below, so that a bad one never blocks the others.
-      validatorCompiler: () => validateWith(batchOf(z.looseObject({ id: z.string().max(64) }))),
+      validatorCompiler: () => validateWith(batchOf(hasId)),
     },
     async ({ caller, body }) => {
       const items = body.entries.map((item) => ({ item, parsed: batchItemSchema.safeParse(item) }));

@@ -1,9 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@pouch/shared/days';
-import { and, eq, ne, sql } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../context';
 import { accountDeleted, Refusal } from '../http/refusal';
+import { createSessionFinder } from './session-finder';
 import { deletedTokens, sessions } from './tables';
 
 const SESSION_MS = 90 * DAY_MS;
@@ -34,28 +34,17 @@ export async function endSessions({ db }: Context, userId: string, exceptTokenHa
 }
 
 /** Gives a function that names a token's owner, or refuses with 401. */
-export function createTokenCheck({ db, now }: Context) {
-  const findSession = db
-    .select({
-      id: users.id,
-      timezone: users.timezone,
-      currency: users.currency,
-      deletedRequestedAt: users.deletedRequestedAt,
-      expiresAt: sessions.expiresAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+export function createTokenCheck({ database, db, now }: Context) {
+  const finder = createSessionFinder(database);
 
   return async (token: string): Promise<Caller> => {
     const tokenHash = hashToken(token);
-    const [session] = await findSession.execute({ tokenHash });
+    const session = await finder.load(tokenHash);
     const deleted = session
-      ? session.deletedRequestedAt !== null
+      ? session.isDeleted
       : (await db.$count(deletedTokens, eq(deletedTokens.tokenHash, tokenHash))) > 0;
     if (deleted) throw accountDeleted();
-    const remaining = (session?.expiresAt.getTime() ?? 0) - now();
+    const remaining = (session?.expiresAtMs ?? 0) - now();
     if (!session || remaining <= 0) {
       throw new Refusal(401, { code: 'unauthorized', message: 'Please sign in again.' });
     }
