@@ -1,6 +1,12 @@
 import { Stack } from 'expo-router';
+import { EntrySheetHost } from '~/components/domain/entries/entry-sheet';
 import { stackOptions } from '~/styles/stack-options';
 
 export default function MainLayout() {
-  return <Stack screenOptions={stackOptions} />;
+  return (
+    <>
+      <Stack screenOptions={stackOptions} />
+      <EntrySheetHost />
+    </>
+  );
 }

@@ -1,12 +1,14 @@
+import { HomePage } from '~/components/domain/home/home-page';
 import { MainPages } from '~/components/domain/navigation/main-pages';
+import { useMe } from '~/hooks/use-account';
 
 export default function MainRoute() {
   return (
     <MainPages
-      userName=""
+      userName={useMe().profile?.displayName ?? ''}
       pages={{
         History: () => null,
-        Home: () => null,
+        Home: () => <HomePage />,
         Friends: () => null,
       }}
     />

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { Grid } from '~/components/layout/grid';
+import { Page } from '~/components/layout/page';
+import { Column, Row } from '~/components/layout/stack';
+import { Text } from '~/components/ui/text';
+import { GoalCard } from '../goals/goal-card';
+import { PouchesCard } from '../products/pouches-card';
+import { DownloadProgress } from '../sync/download-progress';
+import { SyncBadge } from '../sync/sync-badge';
+import { LatestEntries } from './latest-entries';
+import { LogControls } from './log-controls';
+import { TodaySummary } from './today-summary';
+
+/** Each part reads its own data, so a tap redraws the count and little else. */
+export const HomePage = memo(function HomePage() {
+  return (
+    <Page gap={12} footer={<LogControls />}>
+      <Column gap={0}>
+        <Row justify="between" className="-mb-2">
+          <Text role="heading" variant="label">
+            Today
+          </Text>
+          <SyncBadge />
+        </Row>
+        <TodaySummary />
+      </Column>
+      <DownloadProgress />
+      <LatestEntries />
+      <Grid>
+        <GoalCard />
+        <PouchesCard />
+      </Grid>
+    </Page>
+  );
+});

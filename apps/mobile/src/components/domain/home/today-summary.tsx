@@ -1,0 +1,61 @@
+import type { Entry } from '@pouch/shared/entries/schemas';
+import { limitOn } from '@pouch/shared/goals/limit';
+import { totalsByCurrency } from '@pouch/shared/money';
+import { Column, Row } from '~/components/layout/stack';
+import { Text } from '~/components/ui/text';
+import { useMe, useToday } from '~/hooks/use-account';
+import { formatMg, formatPouches, formatSpend } from '~/lib/format';
+import { LimitBar } from './limit-bar';
+import { SinceLast } from './since-last';
+
+function standing(count: number, limit: number) {
+  if (count === limit) return "At today's limit";
+  return count < limit ? `${limit - count} left today` : `${count - limit} over today's limit`;
+}
+
+function amounts(entries: Entry[]) {
+  const strengths = entries.flatMap(({ strengthMg }) => strengthMg ?? []);
+  const costs = entries.flatMap(({ unitCost, currency }) =>
+    unitCost && currency ? { amount: unitCost, currency } : [],
+  );
+  const nicotine = strengths.length > 0 && formatMg(strengths.reduce((sum, mg) => sum + mg));
+  return [nicotine, formatSpend(totalsByCurrency(costs))].filter(Boolean).join(' · ');
+}
+
+export function TodaySummary() {
+  const { day, entries, lastLoggedAt } = useToday();
+  const limit = limitOn(useMe().goals, day);
+  const count = entries.length;
+  const spoken = `${formatPouches(count)} today${limit === null ? '' : `, limit ${limit}`}`;
+
+  return (
+    <Column gap={12}>
+      <Row align="end" wrap>
+        <Row accessible role="group" aria-label={spoken} aria-live="polite" align="baseline">
+          <Text testID="today-count" variant="display">
+            {count}
+          </Text>
+          <Text variant="subheading" weight="regular" tone="secondary">
+            {limit === null ? 'today' : `of ${limit}`}
+          </Text>
+        </Row>
+        {lastLoggedAt && <SinceLast loggedAt={lastLoggedAt} />}
+      </Row>
+      {limit !== null && <LimitBar count={count} limit={limit} />}
+      {(limit !== null || count > 0) && (
+        <Row justify="between" wrap>
+          {limit !== null && (
+            <Text variant="small" tone={count > limit ? 'warning' : 'secondary'}>
+              {standing(count, limit)}
+            </Text>
+          )}
+          {count > 0 && (
+            <Text variant="small" tone="secondary">
+              {amounts(entries)}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
