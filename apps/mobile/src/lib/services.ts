@@ -1,5 +1,6 @@
 import type { AccountService } from '@pouch/core/account';
 import { milestoneMessages } from '@pouch/core/push/milestone-messages';
+import { realtimeService } from '@pouch/core/realtime/service';
 import { focusManager } from '@tanstack/react-query';
 import { quickLog } from '~/widgets/quick-log';
 import { backgroundSync } from './background-sync';
@@ -11,5 +12,6 @@ export const services: AccountService[] = [
   backgroundSync,
   exportFiles,
   notifications.service,
+  realtimeService({ WebSocket, notify: push.fire }),
   milestoneMessages(push.fire, () => focusManager.isFocused()),
 ];

@@ -22,7 +22,10 @@ export function androidLayout(face: WidgetFace | null) {
     return (
       <FlexWidget clickAction="OPEN_APP" accessibilityLabel="Open the app to log" style={surface}>
         <TextWidget text="QUICK LOG" style={label} />
-        <TextWidget text="Open the app to log" style={text(typeScale.strong.size, colors.primary)} />
+        <TextWidget
+          text="Open the app to log"
+          style={text(typeScale.strong.size, colors.primary)}
+        />
       </FlexWidget>
     );
   }

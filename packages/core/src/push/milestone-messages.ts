@@ -9,7 +9,10 @@ const milestonesOf = ({ goals }: Me) =>
   goals.flatMap(({ id, milestones }) => milestones.map(({ kind }) => ({ kind, key: id + kind })));
 
 /** Tells of each new milestone once. One that a background sync finds waits until the app is opened. */
-export const milestoneMessages = (notify: Notify, isInForeground: () => boolean): AccountService => ({
+export const milestoneMessages = (
+  notify: Notify,
+  isInForeground: () => boolean,
+): AccountService => ({
   open({ me, device: { cache } }) {
     function markAllTold() {
       const keys = milestonesOf(me.getState()).map(({ key }) => key);

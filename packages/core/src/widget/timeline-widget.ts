@@ -15,10 +15,7 @@ export interface Timeline {
  * The app's side of the iOS widget, which runs in another process and keeps taps in its timeline.
  * A tap leaves the timeline only after its entry is committed, and a repeat is known by its id.
  */
-export function timelineWidget(
-  widget: Timeline,
-  isInForeground: () => boolean,
-): AccountService {
+export function timelineWidget(widget: Timeline, isInForeground: () => boolean): AccountService {
   return {
     open(account) {
       const takeTurn = createTurns();

@@ -9,6 +9,8 @@ import { ListRow } from '~/components/patterns/list-row';
 import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { RowGroup } from '~/components/patterns/row-group';
 import { Text } from '~/components/ui/text';
+import { ExportRow } from '../export/export-row';
+import { NotificationSettings } from '../notifications/notification-settings';
 import { SignInSettings } from '../sign-in/sign-in-settings';
 import { PrivacySwitches } from './privacy-switches';
 import { ProfileHeader } from './profile-header';
@@ -29,10 +31,12 @@ export function SettingsScreen() {
       <Section label="Privacy" note="Only friends you have accepted can ever see your use.">
         <PrivacySwitches />
       </Section>
+      <NotificationSettings />
       <RegionSettings />
       <SignInSettings />
       <Section label="Your data">
         <RowGroup>
+          <ExportRow />
           <ListRow icon={Shield} title="Privacy policy" onPress={() => router.push('/privacy')} />
           <ListRow
             icon={Trash2}
