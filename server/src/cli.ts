@@ -13,6 +13,7 @@ interface Command {
 // Each is loaded when asked for, so that --help is quick and a server carries no console.
 const COMMANDS = new Map<string, Command>([
   ['serve', { run: async (config) => (await import('./commands/serve')).serve(config) }],
+  ['demo', { run: async (config) => (await import('./commands/demo')).serveDemo(config) }],
   ['console', { run: async (config) => (await import('./commands/console')).openConsole(config) }],
   [
     'deletions',

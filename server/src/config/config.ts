@@ -1,9 +1,7 @@
 import { createSecureContext } from 'node:tls';
+import { isLoopback } from '@pouch/shared/hosts';
 import { OperatorError } from '../operator-error';
 import { type Environment, environmentSchema } from './environment';
-import { isLoopback } from './loopback';
-
-export { isLoopback };
 
 const PAIRS = [
   ['TLS_CERT', 'TLS_KEY'],

@@ -1,5 +1,5 @@
+import { isLoopback } from '@pouch/shared/hosts';
 import { z } from 'zod';
-import { isLoopback } from './loopback';
 
 const EXAMPLE = 'must look like postgres://user:password@host:5432/database.';
 const UNVERIFIED_MODES = ['disable', 'no-verify'];

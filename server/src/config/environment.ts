@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { isLoopback } from '@pouch/shared/hosts';
 import { z } from 'zod';
 import { databaseUrlSchema } from './database-url';
-import { isLoopback } from './loopback';
 
 const PORT_RULE = 'must be a whole number up to 65535.';
 

@@ -27,8 +27,6 @@ export function securityHeaders({ isLocal }: Config) {
     // On localhost it would force HTTPS on everything else that the developer runs there.
     strictTransportSecurity: !isLocal,
     xFrameOptions: { action: 'deny' },
-    // Google sign-in returns through a window that must still reach its opener.
-    crossOriginOpenerPolicy: false,
     // These matter only to browsers that cannot run the app.
     originAgentCluster: false,
     xDnsPrefetchControl: false,

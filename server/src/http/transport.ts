@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
+import { isLoopback } from '@pouch/shared/hosts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Config } from '../config/config';
-import { isLoopback } from '../config/loopback';
 import { MAX_REQUESTS_A_MINUTE } from './limits';
 import { Refusal } from './refusal';
 import { securityHeaders } from './security-headers';

@@ -1,5 +1,6 @@
+import { isLoopback } from '@pouch/shared/hosts';
 import { createTransport } from 'nodemailer';
-import { type Config, isLoopback } from '../config/config';
+import type { Config } from '../config/config';
 
 // Short enough that the app hears of a failure before its own request times out.
 const TIMEOUT_MS = 8000;

@@ -17,6 +17,7 @@ export function runCommand(words: string[], env: NodeJS.ProcessEnv = {}) {
   }
   const exited = once(child, 'close').then(() => ({ code: child.exitCode, output }));
   return {
+    pid: child.pid,
     exited,
     output: () => output,
     /** Gives the pattern's match once it has been printed, and fails if the process ends first. */

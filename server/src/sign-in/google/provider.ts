@@ -1,7 +1,8 @@
+import { isLoopback } from '@pouch/shared/hosts';
 import { emailSchema } from '@pouch/shared/sign-in/schemas';
 import * as openid from 'openid-client';
 import { z } from 'zod';
-import { type Config, isLoopback } from '../../config/config';
+import type { Config } from '../../config/config';
 
 export const CALLBACK_PATH = '/sign-in/google/callback';
 const TIMEOUT_SECONDS = 6;
