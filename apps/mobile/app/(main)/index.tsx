@@ -1,3 +1,4 @@
+import { HistoryPage } from '~/components/domain/history/history-page';
 import { HomePage } from '~/components/domain/home/home-page';
 import { MainPages } from '~/components/domain/navigation/main-pages';
 import { useMe } from '~/hooks/use-account';
@@ -7,7 +8,7 @@ export default function MainRoute() {
     <MainPages
       userName={useMe().profile?.displayName ?? ''}
       pages={{
-        History: () => null,
+        History: (active) => <HistoryPage active={active} />,
         Home: () => <HomePage />,
         Friends: () => null,
       }}

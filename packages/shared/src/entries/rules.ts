@@ -1,11 +1,11 @@
-import { DAY_MS, MINUTE_MS } from '../days';
+import { addDays, type Day, DAY_MS, MINUTE_MS } from '../days';
 import type { Problem } from '../errors';
 import type { Entry } from './schemas';
 
 export const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
-export const BACKDATING_MS = 30 * DAY_MS;
+const BACKDATING_DAYS = 30;
+export const BACKDATING_MS = BACKDATING_DAYS * DAY_MS;
 export const REPEAT_TAP_MS = 3000;
-export const UNDO_MS = 5000;
 
 export const ENTRY_PROBLEMS = {
   future: { code: 'logged_in_future', message: 'That time is in the future.', field: 'loggedAt' },
@@ -33,6 +33,8 @@ export function beatsServer(candidate: Version, server: Version): boolean {
   if (candidate.updatedAt !== server.updatedAt) return candidate.updatedAt > server.updatedAt;
   return candidate.deletedAt !== null && server.deletedAt === null;
 }
+
+export const earliestDayToAdd = (today: Day) => addDays(today, -BACKDATING_DAYS);
 
 /** The app's check of a time that the user picks. */
 export function checkChosenTime(time: number, now: number): Problem | undefined {

@@ -1,5 +1,6 @@
 import {
   addDays,
+  addMonths,
   type Day,
   type DayRange,
   daysBetween,
@@ -39,3 +40,10 @@ export function neighboursOf(period: Period, firstDay: Day | null, today: Day) {
 /** 24, but for the days on which the clocks change. */
 export const hoursIn = (day: Day, timezone: string) =>
   (timeOn(addDays(day, 1), timezone) - timeOn(day, timezone)) / HOUR_MS;
+
+/** The first day of each month that the range touches. */
+export function eachMonth({ from, to }: DayRange): Day[] {
+  const months: Day[] = [];
+  for (let day = monthOf(from).from; day <= to; day = addMonths(day, 1)) months.push(day);
+  return months;
+}

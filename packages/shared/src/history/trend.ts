@@ -1,4 +1,5 @@
 import { addDays, addMonths, type Day, type DayRange, eachDay, weekdayOf } from '../days';
+import { ratioOfChange } from './change';
 import { amountOf, type DayUsage, type Measure, usageLookup } from './usage';
 
 export type TrendSpan = 'quarter' | 'year' | 'all';
@@ -20,6 +21,13 @@ export function withRunUp({ from, to }: DayRange, firstDay: Day): DayRange {
   return { from: start > firstDay ? start : firstDay, to };
 }
 
+export interface TrendRecords {
+  range: DayRange;
+  firstDay: Day;
+  /** Of the range with its run-up. */
+  totals: readonly DayUsage[];
+}
+
 export interface TrendPoint {
   day: Day;
   amount: number;
@@ -28,9 +36,7 @@ export interface TrendPoint {
 }
 
 export function movingAverageOf(
-  range: DayRange,
-  firstDay: Day,
-  totals: readonly DayUsage[],
+  { range, firstDay, totals }: TrendRecords,
   measure: Measure,
 ): TrendPoint[] {
   const usageOn = usageLookup(totals);
@@ -43,11 +49,18 @@ export function movingAverageOf(
   return points.filter(({ day }) => day >= range.from);
 }
 
+/** The last week against the first, once they no longer overlap. */
+export function trendChangeOf(points: readonly TrendPoint[]) {
+  const [first, last] = [points[WINDOW_DAYS - 1], points.at(-1)];
+  if (!first || !last || points.length < 2 * WINDOW_DAYS) return null;
+  return { since: first.day, ratio: ratioOfChange(first.average, last.average) };
+}
+
 /** Evenly spaced points that include the first and the last. */
-export function thinOut<Point>(points: Point[], most = MOST_POINTS): Point[] {
-  if (points.length <= most) return points;
-  const stride = (points.length - 1) / (most - 1);
-  const kept = new Set(Array.from({ length: most }, (_, step) => Math.round(step * stride)));
+export function thinOut<Point>(points: Point[]): Point[] {
+  if (points.length <= MOST_POINTS) return points;
+  const stride = (points.length - 1) / (MOST_POINTS - 1);
+  const kept = new Set(Array.from({ length: MOST_POINTS }, (_, step) => Math.round(step * stride)));
   return points.filter((_, index) => kept.has(index));
 }
 

@@ -1,21 +1,41 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
+import { Chip } from '../ui/chip';
+import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
 type Props = {
   label: string;
   /** What one step is, as in "Previous week". */
   unit: string;
+  onPick: () => void;
   /** A direction without a handler is disabled. */
   onPrevious?: () => void;
   onNext?: () => void;
+  onToday?: () => void;
 };
 
-export function PeriodStepper({ label, unit, onPrevious, onNext }: Props) {
+/** The arrows keep their place whatever else shows, so that they can be tapped without looking. */
+export function PeriodStepper({ label, unit, onPick, onPrevious, onNext, onToday }: Props) {
   return (
-    <View className="-mx-3 flex-row items-center">
+    <View className="-mr-3 flex-row items-center">
+      <View className="flex-1 items-start pr-2">
+        <Touchable
+          aria-label={`${label}, choose a month`}
+          onPress={onPick}
+          className="max-w-full flex-row items-center gap-1"
+        >
+          <Text aria-live="polite" variant="strong">
+            {label}
+          </Text>
+          <Icon icon={ChevronDown} size={16} tone="muted" />
+        </Touchable>
+      </View>
+      {onToday && <Chip label="Today" onPress={onToday} />}
       <IconButton
         icon={ChevronLeft}
         tone="primary"
@@ -23,9 +43,6 @@ export function PeriodStepper({ label, unit, onPrevious, onNext }: Props) {
         disabled={!onPrevious}
         onPress={() => onPrevious?.()}
       />
-      <Text role="heading" aria-live="polite" weight="semibold" align="center" grow>
-        {label}
-      </Text>
       <IconButton
         icon={ChevronRight}
         tone="primary"

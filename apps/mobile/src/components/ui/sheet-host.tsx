@@ -17,9 +17,11 @@ export function useIsTopSheet(id: string) {
   return useOpenSheets(({ ids }) => ids.at(-1) === id);
 }
 
+export const useHasOpenSheet = () => useOpenSheets(({ ids }) => ids.length > 0);
+
 /** Draws sheets above its children, which screen readers and the Tab key then skip. */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const covered = useOpenSheets(({ ids }) => ids.length > 0);
+  const covered = useHasOpenSheet();
   return (
     <BottomSheetModalProvider>
       <View className="flex-1" {...outOfReach(covered)}>

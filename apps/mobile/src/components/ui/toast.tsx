@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { Icon } from './icon';
+import { useHasOpenSheet } from './sheet-host';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -12,17 +13,24 @@ const animation = { enter: FadeInDown.duration(160), exit: FadeOut.duration(120)
 
 // Clears the tallest footer in the app, so that no toast covers "Log pouch".
 const footerClearance = 148;
+const toastClearance = 72;
 
 type Action = { label: string; onPress: () => void };
 type Props = { message: string; action?: Action; failed?: boolean };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const hasOpenSheet = useHasOpenSheet();
+  const { height } = useWindowDimensions();
+  // An open sheet's controls are at the bottom, so a toast moves up out of their way.
+  const offset = hasOpenSheet
+    ? height - insets.top - toastClearance
+    : insets.bottom + footerClearance;
   return (
     <Toaster
       theme="dark"
       position="bottom-center"
-      offset={insets.bottom + footerClearance}
+      offset={offset}
       duration={visibleMs}
       animation={animation}
       visibleToasts={1}

@@ -1,5 +1,4 @@
-import { addDays, DAY_MS } from '@pouch/shared/days';
-import { BACKDATING_MS } from '@pouch/shared/entries/rules';
+import { earliestDayToAdd } from '@pouch/shared/entries/rules';
 import { Grid } from '~/components/layout/grid';
 import { ChipGroup } from '~/components/patterns/chip-group';
 import { FormField } from '~/components/patterns/form';
@@ -22,7 +21,7 @@ export function EntryForm({ subject, onDone }: { subject: EntrySubject; onDone: 
   const form = useEntryForm(subject, onDone);
   const today = useDay();
   const { values, setValue, errorOf } = form;
-  const earliest = addDays(today, -BACKDATING_MS / DAY_MS);
+  const earliest = earliestDayToAdd(today);
 
   return (
     <>

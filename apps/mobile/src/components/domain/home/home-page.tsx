@@ -3,6 +3,7 @@ import { Grid } from '~/components/layout/grid';
 import { Page } from '~/components/layout/page';
 import { Column, Row } from '~/components/layout/stack';
 import { Text } from '~/components/ui/text';
+import { CostCard } from '../cost/cost-card';
 import { GoalCard } from '../goals/goal-card';
 import { PouchesCard } from '../products/pouches-card';
 import { DownloadProgress } from '../sync/download-progress';
@@ -28,6 +29,7 @@ export const HomePage = memo(function HomePage() {
       <LatestEntries />
       <Grid>
         <GoalCard />
+        <CostCard />
         <PouchesCard />
       </Grid>
     </Page>

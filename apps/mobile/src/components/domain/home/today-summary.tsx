@@ -1,6 +1,6 @@
 import type { Entry } from '@pouch/shared/entries/schemas';
+import { spendOn } from '@pouch/shared/entries/spend';
 import { limitOn } from '@pouch/shared/goals/limit';
-import { totalsByCurrency } from '@pouch/shared/money';
 import { Column, Row } from '~/components/layout/stack';
 import { Text } from '~/components/ui/text';
 import { useMe, useToday } from '~/hooks/use-account';
@@ -15,11 +15,8 @@ function standing(count: number, limit: number) {
 
 function amounts(entries: Entry[]) {
   const strengths = entries.flatMap(({ strengthMg }) => strengthMg ?? []);
-  const costs = entries.flatMap(({ unitCost, currency }) =>
-    unitCost && currency ? { amount: unitCost, currency } : [],
-  );
   const nicotine = strengths.length > 0 && formatMg(strengths.reduce((sum, mg) => sum + mg));
-  return [nicotine, formatSpend(totalsByCurrency(costs))].filter(Boolean).join(' · ');
+  return [nicotine, formatSpend(spendOn(entries))].filter(Boolean).join(' · ');
 }
 
 export function TodaySummary() {

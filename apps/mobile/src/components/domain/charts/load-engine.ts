@@ -1,0 +1,1 @@
+export const loadEngine = () => import('./skia/scene-canvas');
