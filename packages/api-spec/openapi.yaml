@@ -377,6 +377,64 @@ components:
         - updatedAt
         - deletedAt
       additionalProperties: false
+    Insight:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          type: string
+          enum:
+            - trend
+            - peak_time
+            - suggestion
+            - milestone
+        title:
+          type: string
+        text:
+          type: string
+          description: Times of day, here and in the title, are written as 13:00.
+        periodStart:
+          type: string
+          description: The first day that its figures cover.
+        createdAt:
+          type: string
+        disclaimer:
+          type: string
+      required:
+        - id
+        - kind
+        - title
+        - text
+        - periodStart
+        - createdAt
+        - disclaimer
+      additionalProperties: false
+    Coach:
+      type: object
+      properties:
+        daysMissing:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+          description: How many more days need an entry before there are insights.
+        insights:
+          type: array
+          items:
+            $ref: "#/components/schemas/Insight"
+        day:
+          type: string
+          description: The user's day, to which `refreshesLeft` applies.
+        refreshesLeft:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+      required:
+        - daysMissing
+        - insights
+        - day
+        - refreshesLeft
+      additionalProperties: false
     Person:
       type: object
       properties:
@@ -498,6 +556,106 @@ components:
       required:
         - daily
         - weekly
+      additionalProperties: false
+    RatedProduct:
+      type: object
+      properties:
+        product:
+          $ref: "#/components/schemas/Product"
+        average:
+          description: Null until somebody rates the product.
+          type:
+            - number
+            - "null"
+        count:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+      required:
+        - product
+        - average
+        - count
+      additionalProperties: false
+    ProductRatings:
+      type: object
+      properties:
+        product:
+          $ref: "#/components/schemas/Product"
+        average:
+          description: Null until somebody rates the product.
+          type:
+            - number
+            - "null"
+        count:
+          type: integer
+          minimum: -9007199254740991
+          maximum: 9007199254740991
+        own:
+          anyOf:
+            - type: object
+              properties:
+                stars:
+                  type: integer
+                  minimum: -9007199254740991
+                  maximum: 9007199254740991
+                note:
+                  type: string
+                noteStatus:
+                  type: string
+                  enum:
+                    - shown
+                    - in_review
+                    - removed
+              required:
+                - stars
+                - note
+                - noteStatus
+              additionalProperties: false
+            - type: "null"
+        notes:
+          type: array
+          items:
+            type: object
+            properties:
+              id:
+                type: string
+              stars:
+                type: integer
+                minimum: -9007199254740991
+                maximum: 9007199254740991
+              note:
+                type: string
+              day:
+                type: string
+                description: In the reader's zone.
+              author:
+                anyOf:
+                  - type: object
+                    properties:
+                      handle:
+                        type: string
+                      displayName:
+                        type: string
+                    required:
+                      - handle
+                      - displayName
+                    additionalProperties: false
+                  - type: "null"
+                description: Null unless the author is the reader's friend.
+            required:
+              - id
+              - stars
+              - note
+              - day
+              - author
+            additionalProperties: false
+          description: Other people's 30 latest, newest first.
+      required:
+        - product
+        - average
+        - count
+        - own
+        - notes
       additionalProperties: false
 paths:
   /health:
@@ -1948,6 +2106,197 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Leaderboards"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /ratings:
+    get:
+      summary: Search the catalogue, with the average of each product
+      parameters:
+        - schema:
+            default: ""
+            type: string
+          in: query
+          name: q
+          required: false
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  products:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/RatedProduct"
+                  more:
+                    type: boolean
+                    description: "True when more match than are listed: narrow the search."
+                required:
+                  - products
+                  - more
+                additionalProperties: false
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /ratings/{productId}:
+    get:
+      summary: Get a product's average and recent notes
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: productId
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductRatings"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    put:
+      summary: Rate a product, replacing the user's earlier rating
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                stars:
+                  type: integer
+                  minimum: 1
+                  maximum: 5
+                note:
+                  type:
+                    - string
+                    - "null"
+              required:
+                - stars
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: productId
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductRatings"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+    delete:
+      summary: Remove the user's rating
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: productId
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductRatings"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /ratings/{productId}/reports:
+    post:
+      summary: Report a note to the operator, and stop seeing it
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                noteId:
+                  type: string
+                  format: uuid
+                  pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+              required:
+                - noteId
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            pattern: ^([0-9a-fA-F]{8}-[0-9a-fA-F]{4}-[1-8][0-9a-fA-F]{3}-[89abAB][0-9a-fA-F]{3}-[0-9a-fA-F]{12}|00000000-0000-0000-0000-000000000000|[fF]{8}-[fF]{4}-[fF]{4}-[fF]{4}-[fF]{12})$
+          in: path
+          name: productId
+          required: true
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductRatings"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /coach:
+    get:
+      summary: Get the day's insights
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Coach"
+        default:
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Problem"
+  /coach/refresh:
+    post:
+      summary: Make the insights anew, at most 3 times a day
+      responses:
+        "200":
+          description: Default Response
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Coach"
         default:
           description: Default Response
           content:

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { productSchema } from '../products/schemas';
+import { cataloguePageSchema, productSchema } from '../products/schemas';
 import { lineOfText } from '../text';
 
 export const MAX_STARS = 5;
@@ -24,6 +24,10 @@ export const ratedProductSchema = z
   .meta({ id: 'RatedProduct' });
 
 export type RatedProduct = z.infer<typeof ratedProductSchema>;
+
+export const ratedPageSchema = cataloguePageSchema.extend({
+  products: z.array(ratedProductSchema),
+});
 
 const ownRatingSchema = z.object({
   stars: z.int(),
