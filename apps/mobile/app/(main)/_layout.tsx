@@ -5,7 +5,10 @@ import { stackOptions } from '~/styles/stack-options';
 export default function MainLayout() {
   return (
     <>
-      <Stack screenOptions={stackOptions} />
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
+      </Stack>
       <EntrySheetHost />
     </>
   );

@@ -5,7 +5,7 @@ import { Page } from '~/components/layout/page';
 import { SegmentedControl } from '~/components/patterns/segmented-control';
 import { useDay } from '~/hooks/use-account';
 import { usePremium } from '~/hooks/use-premium';
-import { PremiumGate } from '../subscription/premium-gate';
+import { Paywall } from '../subscription/paywall';
 import { PagedView } from './paged-view';
 import { TrendsView } from './trends-view';
 
@@ -30,6 +30,7 @@ export function HistoryPage({ active }: { active: boolean }) {
   const [otherDay, setOtherDay] = useState<Day>();
   const goTo = (day: Day) => setOtherDay(day === today ? undefined : day);
 
+  const isLocked = premiumViews.includes(view) && !premium;
   const shared = { active, measure, onMeasure: setMeasure };
   const content =
     view === 'trends' ? (
@@ -48,9 +49,9 @@ export function HistoryPage({ active }: { active: boolean }) {
     );
 
   return (
-    <Page scroll={false} gap={4}>
+    <Page scroll={isLocked} gap={4}>
       <SegmentedControl label="View" options={views} value={view} onChange={setView} />
-      {premiumViews.includes(view) && !premium ? <PremiumGate>{content}</PremiumGate> : content}
+      {isLocked ? <Paywall /> : content}
     </Page>
   );
 }

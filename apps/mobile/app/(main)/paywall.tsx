@@ -1,0 +1,1 @@
+export { TrialOffer as default } from '~/components/domain/subscription/trial-offer';

@@ -1,0 +1,37 @@
+import Check from 'lucide-react-native/icons/check';
+import { Column, Row } from '~/components/layout/stack';
+import { Card } from '~/components/ui/card';
+import { Icon } from '~/components/ui/icon';
+import { Text } from '~/components/ui/text';
+import { OfferList } from './offer-list';
+
+const BENEFITS = [
+  'A coach that points out your trends',
+  'Month view, trends and cost charts',
+  'Friends and leaderboards',
+  'Community ratings',
+];
+
+export function Paywall() {
+  return (
+    <Column gap={16} className="pt-2">
+      <Column gap={4}>
+        <Text role="heading" variant="heading">
+          See more with Premium
+        </Text>
+        <Text variant="small" tone="secondary">
+          Logging, goals, the calendar and your data are always free.
+        </Text>
+      </Column>
+      <Card>
+        {BENEFITS.map((benefit) => (
+          <Row key={benefit} gap={12}>
+            <Icon icon={Check} size={18} tone="primary" />
+            <Text grow>{benefit}</Text>
+          </Row>
+        ))}
+      </Card>
+      <OfferList />
+    </Column>
+  );
+}
