@@ -82,6 +82,24 @@ test('a deleted account leaves no trace in the database file, and takes no more 
   expect([phone.secrets.size, phone.cache.size, cleared.mock.calls.length]).toEqual([0, 0, 1]);
 });
 
+test('a refresh that is asked for during another sees what changed in between', async () => {
+  let second;
+  const other = await openTestPhone(server, user, {
+    async fetch(request, init) {
+      const response = await fetch(request, init);
+      if (second === null && request.url.endsWith('/me')) {
+        await user.call('PATCH', '/me', { displayName: 'Changed' });
+        second = other.account.refresh();
+      }
+      return response;
+    },
+  });
+  second = null;
+  await other.account.refresh();
+  await second;
+  expect(other.account.me.getState().profile.displayName).toBe('Changed');
+});
+
 test('a reinstall does not inherit the token in the keychain', async () => {
   const reinstalled = await openTestPhone(server, undefined, { secrets: phone.device.secrets });
   expect(reinstalled.session).toEqual({ status: 'signed-out', reason: null });

@@ -113,13 +113,11 @@ export function createClient(device: Device, services: AccountService[] = []) {
         return current?.account;
       }),
 
-    /** Opens the token's account. On the open account, it only replaces the token. */
+    /** Opens the token's account. */
     signIn: (token: string) =>
       takeTurn(async () => {
+        if (current) throw new Error('Sign out first.');
         const me = await answer(createApi(device, { token }).GET('/me'), meSchema);
-        await current?.collect();
-        current?.close();
-        current = undefined;
         // In this order, no crash leaves one account's record beside another's token.
         await suspendAccounts(await stored());
         await device.secrets.set(TOKEN_KEY, token);

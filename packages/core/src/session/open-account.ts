@@ -56,8 +56,13 @@ export async function openAccount({ device, queries, token, onRefused, ...parts 
       isMeStale ||= pulled.some(({ productId }) => productId && !findProduct(known, productId));
     },
     async afterSync() {
-      if (isMeStale) await me.refresh();
+      if (!isMeStale) return;
+      // Lowered first, so that a refresh asked for during this read gets a read of its own.
       isMeStale = false;
+      await me.refresh().catch((error: unknown) => {
+        isMeStale = true;
+        throw error;
+      });
     },
   });
 
