@@ -1,5 +1,6 @@
-import { button, radio, toggle } from './support/controls';
+import { radio, toggle } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { button } from './support/home';
 import { signIn, textbox } from './support/sign-in';
 
 test('acceptance 1: a fresh sign-in and onboarding end on an empty Home', async ({

@@ -1,5 +1,6 @@
-import { button, group } from './support/controls';
+import { group } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { button } from './support/home';
 import { signIn, textbox } from './support/sign-in';
 
 test("a product of one's own is added, priced, logged and counted", async ({
@@ -28,7 +29,7 @@ test("a product of one's own is added, priced, logged and counted", async ({
   const card = group(page, 'Göteborgs <b>Rapé</b> · 8.5 mg');
   await expect(card).toContainText('$4.50 per can of 20');
   await expect(card).toContainText('Only you see it until it is approved');
-  await button(card, 'Edit price').click();
+  await button(page, 'Edit price').click();
   await textbox(page, 'Price per can').fill('4,6');
   await button(page, 'Save price').click();
   await expect(card).toContainText('$4.60 per can of 20');

@@ -1,6 +1,7 @@
 import { DISCLAIMER } from '@pouch/shared/disclaimer';
-import { button, radio, toggle } from './support/controls';
+import { radio, toggle } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { button } from './support/home';
 import { signIn, textbox } from './support/sign-in';
 
 test('settings reach the server, and one that cannot goes back', async ({

@@ -1,10 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-const named =
-  (role: Parameters<Page['getByRole']>[0]) => (within: Page | Locator, name: string | RegExp) =>
-    within.getByRole(role, { name, exact: true });
+const named = (role: 'group' | 'radio' | 'switch') => (page: Page, name: string | RegExp) =>
+  page.getByRole(role, { name, exact: true });
 
-export const button = named('button');
 export const group = named('group');
 export const radio = named('radio');
 export const toggle = named('switch');
