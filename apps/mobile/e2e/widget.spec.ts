@@ -1,25 +1,21 @@
 import { HOUR_MS, MINUTE_MS } from '@pouch/shared/days';
 import { colors } from '@pouch/shared/design/tokens';
 import { expect, test } from './support/fixtures';
+import { entriesOnServer, openHome, signUpWithProduct, todayCount } from './support/home';
 import { phoneWithWidget } from './widgets/widget-phone';
 
 const MIDNIGHT_IN_CHICAGO = Date.parse('2026-09-16T05:00:00Z');
 
-const entriesOnServer = async (user) =>
-  (await user.call('GET', '/log-entries/changes')).body.entries;
-const setPrice = (user, productId, pricePerCan) =>
-  user.call('PUT', `/products/${productId}/price`, { pricePerCan, pouchesPerCan: 20 });
 const expectCount = (phone, count) =>
   expect.poll(() => phone.widget.texts().slice(1)).toEqual([String(count), '+1']);
 
 for (const platform of ['ios', 'android']) {
   test(`acceptance 4: with the app closed, +1 on the ${platform} widget logs a pouch`, async ({
+    page,
     server,
   }) => {
-    const user = await server.signUp();
-    const [product] = (await user.call('GET', '/products?q=mint')).body.products;
-    await setPrice(user, product.id, '6.00');
-    await user.call('PATCH', '/me', { defaultProductId: product.id });
+    const user = await signUpWithProduct(server);
+    const { product } = user;
     const phone = await phoneWithWidget(platform, server, user);
     await expectCount(phone, 0);
     phone.closeApp();
@@ -28,7 +24,10 @@ for (const platform of ['ios', 'android']) {
     await phone.widget.tap();
     await expectCount(phone, 1);
     expect(phone.widget.stored()).not.toContain(user.token);
-    await setPrice(user, product.id, '8.00');
+    await user.call('PUT', `/products/${product.id}/price`, {
+      pricePerCan: '8',
+      pouchesPerCan: 20,
+    });
 
     const logged = { source: 'widget', productId: product.id, unitCost: '0.300000' };
     const account = await phone.openApp();
@@ -40,6 +39,11 @@ for (const platform of ['ios', 'android']) {
     expect(await entriesOnServer(user)).toMatchObject([logged]);
     await expectCount(phone, 1);
     phone.closeApp();
+
+    // A browser has no widget to read, so the screens get the entry through the server.
+    await openHome(page, server, user);
+    await expect(todayCount(page)).toHaveText('1');
+    await expect(page.getByTestId('entry')).toContainText('widget');
   });
 
   test(`the ${platform} widget starts again at midnight, and shows nothing after signing out`, async ({

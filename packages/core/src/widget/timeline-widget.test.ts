@@ -4,15 +4,20 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { openTestPhone } from '../testing/test-phone';
 import { timelineWidget } from './timeline-widget';
 
-let server, user, phone, timeline, isInForeground;
+let server, user, phone, timeline, isInForeground, afterRead;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
   timeline = [];
   isInForeground = true;
+  afterRead = undefined;
   const widget = {
     updateSnapshot: (props) => (timeline = [{ props }]),
-    getTimeline: async () => structuredClone(timeline),
+    async getTimeline() {
+      const copy = structuredClone(timeline);
+      afterRead?.();
+      return copy;
+    },
     updateTimeline: (entries) => (timeline = entries),
   };
   user = await server.signUp();
@@ -51,4 +56,31 @@ test("signing out first takes in the account's own taps, and no other's", async 
   phone.state.isOnline = true;
   await phone.signIn(user);
   expect(await onServer()).toMatchObject([{ source: 'widget' }]);
+});
+
+test('a tap that lands while the app is taking others in is not overwritten', async () => {
+  tap(0);
+  afterRead = () => {
+    afterRead = undefined;
+    tap(1);
+  };
+  await phone.account.refresh();
+  expect(await onServer()).toHaveLength(2);
+  expect(timeline[0].props.account.count).toBe(2);
+});
+
+test('a tap stays in the widget until the phone can store it', async () => {
+  tap(0);
+  phone.file.pragma('query_only = on');
+  await phone.account.refresh();
+  expect(timeline[0].props.taps).toHaveLength(1);
+  phone.file.pragma('query_only = off');
+  await phone.account.refresh();
+  expect(await onServer()).toHaveLength(1);
+});
+
+test('deleting the account empties the widget, taps included', async () => {
+  tap(0);
+  await phone.client.forgetDeletedAccount();
+  expect(timeline).toEqual([{ props: {} }]);
 });
