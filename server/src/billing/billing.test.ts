@@ -130,7 +130,8 @@ test('of all the OpenAPI document, exactly the coach, friends, leaderboard and r
     return answers;
   }
 
-  const gated = operations.filter((name) => / \/(coach|friends|leaderboard|ratings)\b/.test(name));
+  const premium = / \/(coach|friends|people|blocks|leaderboards|ratings)(\/|$)/;
+  const gated = operations.filter((operation) => premium.test(operation));
   expect(gated).toContain('POST /coach/refresh');
   expect(await refused()).toEqual(gated.map((operation) => `${operation} 402`));
   await buy('monthly');

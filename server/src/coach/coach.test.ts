@@ -46,7 +46,7 @@ test("every kind of card comes from the user's own entries and goal, with the di
   await log([40], 30);
   await log(span(15, 28), 6, { strengthMg: 3 });
   await log(span(0, 14), 4, { strengthMg: 9 });
-  await user.call('PUT', '/goal', { target: 5, startDate: '2026-09-06' });
+  await user.call('POST', '/goals', { target: 5, startDate: '2026-09-06' });
   await sync();
 
   const coach = await read();

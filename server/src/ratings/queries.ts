@@ -13,7 +13,7 @@ import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { areFriends } from '../friends/relations';
 import { Refusal } from '../http/refusal';
-import { listedFor } from '../products/queries';
+import { listedFor, readOwnProducts, searchCatalogue } from '../products/queries';
 import { products } from '../products/tables';
 import type { Caller } from '../sessions/sessions';
 import { noteReports, ratings } from './tables';
@@ -34,7 +34,7 @@ export async function readListedProduct({ db }: Context, userId: string, product
 }
 
 /** Gives a function that adds its average and count to any of these products. */
-export async function readAverages({ db }: Context, found: Product[]) {
+async function readAverages({ db }: Context, found: Product[]) {
   const ids = found.map(({ id }) => id);
   const rows = await db
     .select({ id: ratings.productId, average: avg(ratings.stars).mapWith(Number), count: count() })
@@ -47,6 +47,15 @@ export async function readAverages({ db }: Context, found: Product[]) {
     const { average = null, count = 0 } = byId.get(product.id) ?? {};
     return { product, average, count };
   };
+}
+
+/** Before anything is typed, the user's own products come first: those are the ones to rate. */
+export async function searchRatings(context: Context, userId: string, text: string) {
+  const { products: found, more } = await searchCatalogue(context, userId, text);
+  const own = text === '' ? await readOwnProducts(context, userId) : [];
+  const first = own.filter(({ status }) => status === 'approved');
+  const listed = [...first, ...found.filter(({ id }) => !first.some((used) => used.id === id))];
+  return { products: listed.map(await readAverages(context, listed)), more };
 }
 
 async function readOwnRating(

@@ -61,6 +61,12 @@ describe('rating', () => {
     expect(await search('zyn chill 3')).toMatchObject([{ average: null, count: 0 }]);
   });
 
+  test("an empty search starts with the reader's own products", async () => {
+    await reader.addEntries([{ loggedAt: server.now(), productId: product.id }]);
+    const [first, second] = await search('');
+    expect([first.product.id, second.product.brand]).toEqual([product.id, 'ALP']);
+  });
+
   test('the page has the 30 latest notes, and counts every rating', async () => {
     for (let index = 0; index < 31; index += 1) {
       server.setTime(server.now() + 1000);

@@ -9,8 +9,7 @@ import { z } from 'zod';
 import { requirePremium } from '../billing/require-premium';
 import type { Feature } from '../context';
 import { Refusal } from '../http/refusal';
-import { searchCatalogue } from '../products/queries';
-import { readAverages, readListedProduct, readProductRatings } from './queries';
+import { readListedProduct, readProductRatings, searchRatings } from './queries';
 import { rate, reportNote, withdrawRating } from './writes';
 
 const params = z.object({ productId: idSchema });
@@ -28,10 +27,7 @@ export const ratingRoutes: Feature = (api, context) => {
         response: { 200: ratedPageSchema },
       },
     },
-    async ({ caller, query }) => {
-      const { products, more } = await searchCatalogue(context, caller.id, query.q);
-      return { products: products.map(await readAverages(context, products)), more };
-    },
+    ({ caller, query }) => searchRatings(context, caller.id, query.q),
   );
 
   api.get(

@@ -11,8 +11,8 @@ export interface Sample {
 
 export type Direction = 'down' | 'steady' | 'up';
 
-/** The normal quantile that leaves 4% in the two tails: the share of flat histories called a trend. */
-const NORMAL_CUTOFF = 2.054;
+/** The normal quantile that leaves 3% in the two tails: the share of flat histories called a trend. */
+const NORMAL_CUTOFF = 2.17;
 /** Very regular habits make even a trivial change stand out. */
 const SMALLEST_CHANGE = 0.05;
 /** With fewer degrees of freedom there is too little to measure the noise from. */

@@ -3,6 +3,7 @@ import { Grid } from '~/components/layout/grid';
 import { Page } from '~/components/layout/page';
 import { Column, Row } from '~/components/layout/stack';
 import { Text } from '~/components/ui/text';
+import { CoachCard } from '../coach/coach-card';
 import { CostCard } from '../cost/cost-card';
 import { GoalCard } from '../goals/goal-card';
 import { PouchesCard } from '../products/pouches-card';
@@ -30,6 +31,7 @@ export const HomePage = memo(function HomePage() {
       <Grid>
         <GoalCard />
         <CostCard />
+        <CoachCard />
         <PouchesCard />
       </Grid>
     </Page>
