@@ -19,9 +19,7 @@ test('acceptance 1: a fresh sign-in and onboarding end on an empty Home', async 
 
   await expect(page).toHaveURL('/paywall');
   await expect(page.getByText(/free trial/i).first()).toBeVisible();
-  await button(page, /^(Not now|Close|Back)$/)
-    .first()
-    .click();
+  await button(page, 'Not now').click();
   await expect(page.getByLabel('0 pouches today')).toBeVisible();
   await expect(page.getByText('No logs yet — tap Log pouch')).toBeVisible();
 });

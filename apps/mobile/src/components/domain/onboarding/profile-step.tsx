@@ -2,7 +2,6 @@ import { goToStep } from '@pouch/core/profile/onboarding';
 import { saveProfile } from '@pouch/core/profile/writes';
 import { signOut } from '@pouch/core/sign-in/sign-out';
 import { currencySchema } from '@pouch/shared/money';
-import { getLocales } from 'expo-localization';
 import { Row } from '~/components/layout/stack';
 import { SubmitButton } from '~/components/patterns/submit-button';
 import { Button } from '~/components/ui/button';
@@ -10,11 +9,10 @@ import { Text } from '~/components/ui/text';
 import { showErrorToast } from '~/components/ui/toast';
 import { useAccount, useMe, useTimezone } from '~/hooks/use-account';
 import { client } from '~/lib/client';
+import { localCurrency } from '~/lib/local-currency';
 import { messageOf } from '~/lib/message-of';
 import { IdentityFields, useIdentityForm } from '../settings/identity-form';
 import { StepScreen } from './step-screen';
-
-const localCurrency = () => currencySchema.safeParse(getLocales()[0].currencyCode).data ?? 'USD';
 
 export function ProfileStep() {
   const account = useAccount();
@@ -23,7 +21,7 @@ export function ProfileStep() {
   const form = useIdentityForm(async (identity) => {
     // Noted first: a profile with no step stored means that onboarding is over.
     goToStep(account, 'profile');
-    const currency = profile?.currency ?? localCurrency();
+    const currency = profile?.currency ?? currencySchema.safeParse(localCurrency()).data ?? 'USD';
     await saveProfile(account, { ...identity, currency, timezone });
     goToStep(account, 'product');
   });
