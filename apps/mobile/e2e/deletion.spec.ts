@@ -2,7 +2,15 @@ import { users } from '@pouch/server/accounts/tables';
 import { purgeDeletedAccounts } from '@pouch/server/deletion/purge';
 import { logEntries } from '@pouch/server/entries/tables';
 import { expect, test } from './support/fixtures';
-import { button, logPouch, openHome, signUpWithProduct, syncBadge, synced, todayCount } from './support/home';
+import {
+  button,
+  logPouch,
+  openHome,
+  signUpWithProduct,
+  syncBadge,
+  synced,
+  todayCount,
+} from './support/home';
 import { signIn, textbox, welcome } from './support/sign-in';
 
 test('acceptance 12: a deleted account starts afresh, also on a phone with pending entries', async ({
@@ -55,7 +63,9 @@ test('acceptance 12: a deleted account starts afresh, also on a phone with pendi
   const accounts = (await db.select().from(users)).filter(({ email }) => email === user.email);
   const owners = [user.id, ...accounts.map(({ id }) => id)];
   expect(new Set(owners).size).toBe(2);
-  expect((await db.select().from(logEntries)).filter(({ userId }) => owners.includes(userId))).toEqual([]);
+  expect(
+    (await db.select().from(logEntries)).filter(({ userId }) => owners.includes(userId)),
+  ).toEqual([]);
 });
 
 test('the privacy policy opens without signing in', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { FriendsPage } from '~/components/domain/friends/friends-page';
 import { HistoryPage } from '~/components/domain/history/history-page';
 import { HomePage } from '~/components/domain/home/home-page';
 import { MainPages } from '~/components/domain/navigation/main-pages';
@@ -10,7 +11,7 @@ export default function MainRoute() {
       pages={{
         History: (active) => <HistoryPage active={active} />,
         Home: () => <HomePage />,
-        Friends: () => null,
+        Friends: (active) => <FriendsPage active={active} />,
       }}
     />
   );

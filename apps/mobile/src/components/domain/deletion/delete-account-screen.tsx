@@ -47,7 +47,12 @@ export function DeleteAccountScreen() {
       footer={
         <>
           {error && <ErrorText message={messageOf(error)} />}
-          <Button variant="danger" label="Delete my account" busy={isPending} onPress={() => void ask()} />
+          <Button
+            variant="danger"
+            label="Delete my account"
+            busy={isPending}
+            onPress={() => void ask()}
+          />
         </>
       }
     >
@@ -64,7 +69,11 @@ export function DeleteAccountScreen() {
       <Section label="What is deleted">
         <RowGroup>
           <ListRow icon={User} title="Your profile" detail="Address, handle and sign-in" />
-          <ListRow icon={History} title="Your history" detail="Entries, prices, goals and insights" />
+          <ListRow
+            icon={History}
+            title="Your history"
+            detail="Entries, prices, goals and insights"
+          />
           <ListRow icon={Users} title="What others see" detail="Friendships, ratings and notes" />
           <ListRow
             icon={Smartphone}

@@ -18,8 +18,8 @@ const tabs: { value: Tab; label: string }[] = [
 export function FriendsPage({ active }: { active: boolean }) {
   const [tab, setTab] = useState<Tab>('people');
   return (
-    <PremiumGate>
-      <Page>
+    <Page>
+      <PremiumGate>
         <SegmentedControl
           label="Friends and leaderboards"
           options={tabs}
@@ -32,7 +32,7 @@ export function FriendsPage({ active }: { active: boolean }) {
         ) : (
           <LeaderboardView active={active} period={tab} onFindFriends={() => setTab('people')} />
         )}
-      </Page>
-    </PremiumGate>
+      </PremiumGate>
+    </Page>
   );
 }
