@@ -22,7 +22,8 @@ test('acceptance 12: a deleted account starts afresh, also on a phone with pendi
   const user = await signUpWithProduct(server);
   await user.addEntries([{ loggedAt: server.now() }]);
   const second = await otherPhone();
-  await Promise.all([openHome(page, server, user), openHome(second, server, user)]);
+  await openHome(second, server, user);
+  await openHome(page, server, user);
   await second.context().setOffline(true);
   await logPouch(second);
   await expect(syncBadge(second)).toContainText('1 pending');

@@ -1,7 +1,10 @@
 import { DISCLAIMER } from '@pouch/shared/disclaimer';
-import { Screen } from '~/components/layout/screen';
+import { router } from 'expo-router';
+import { goBack, Screen } from '~/components/layout/screen';
 import { Section } from '~/components/layout/section';
 import { Text } from '~/components/ui/text';
+import { useSession } from '~/hooks/use-account';
+import { useIsOnboarding } from '~/hooks/use-is-onboarding';
 
 // docs/privacy.md gives the same facts, so change the two together.
 const POLICY = {
@@ -23,8 +26,18 @@ const POLICY = {
 };
 
 export function PrivacyScreen() {
+  const session = useSession();
+  const account = session.status === 'signed-in' ? session.account : undefined;
+  const isOnboarding = useIsOnboarding(account);
+
+  // Opened by a link, it has nothing behind it, and Home exists only after onboarding.
+  function leave() {
+    if (router.canGoBack() || (account && !isOnboarding)) goBack();
+    else router.replace(account ? '/onboarding' : '/welcome');
+  }
+
   return (
-    <Screen title="Privacy policy" gap={24}>
+    <Screen title="Privacy policy" onBack={leave} gap={24}>
       {Object.entries(POLICY).map(([label, paragraphs]) => (
         <Section key={label} label={label}>
           {paragraphs.map((paragraph) => (
