@@ -7,7 +7,7 @@ const style = {
   ...inputText,
   width: '100%',
   minHeight: 48,
-  padding: '0 12px',
+  padding: '0 4px 0 10px',
   border: `1px solid ${colors.edge}`,
   borderRadius: radii.md,
   background: colors.raised,

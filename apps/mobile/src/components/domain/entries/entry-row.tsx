@@ -22,7 +22,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LocalEntry })
 
   return (
     <Row gap={0} testID="entry" className="-mr-3 min-h-[52px]">
-      <Column accessible gap={0} grow className="py-1.5">
+      <Column accessible gap={0} grow className="py-2">
         <Row align="baseline" wrap style={{ rowGap: 0 }}>
           <Text variant="small" weight="semibold">
             {time}

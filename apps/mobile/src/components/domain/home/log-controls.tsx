@@ -3,13 +3,13 @@ import { productLabel } from '@pouch/shared/products/label';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { Row } from '~/components/layout/stack';
 import { Button } from '~/components/ui/button';
 import { Chip } from '~/components/ui/chip';
-import { IconButton } from '~/components/ui/icon-button';
 import { Sheet } from '~/components/ui/sheet';
+import { Text } from '~/components/ui/text';
+import { Touchable } from '~/components/ui/touchable';
 import { useAccount, useMe } from '~/hooks/use-account';
 import { useProfileChange } from '~/hooks/use-profile-change';
 import { quickLog } from '../entries/entry-actions';
@@ -55,7 +55,17 @@ export function LogControls() {
     <>
       <Row justify="between">
         <DefaultProduct />
-        <IconButton icon={SlidersHorizontal} label={OPTIONS} onPress={openOptions} />
+        <Touchable aria-label={OPTIONS} onPress={openOptions} className="flex-1 justify-center">
+          <Text
+            variant="caption"
+            weight="regular"
+            tone="muted"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+          >
+            Hold for options
+          </Text>
+        </Touchable>
       </Row>
       <Button
         size="large"

@@ -13,16 +13,25 @@ function standing(count: number, limit: number) {
   return count < limit ? `${limit - count} left today` : `${count - limit} over today's limit`;
 }
 
+/** "30 mg · $1.50". A total that leaves entries out says so. */
 function amounts(entries: Entry[]) {
   const strengths = entries.flatMap(({ strengthMg }) => strengthMg ?? []);
-  const nicotine = strengths.length > 0 && formatMg(strengths.reduce((sum, mg) => sum + mg));
-  return [nicotine, formatSpend(spendOn(entries))].filter(Boolean).join(' · ');
+  const nicotine = formatMg(strengths.reduce((sum, mg) => sum + mg, 0));
+  const spend = spendOn(entries);
+  const unpriced = entries.filter(({ unitCost }) => unitCost === null).length;
+  const parts = [
+    strengths.length > 0 && (strengths.length < entries.length ? `at least ${nicotine}` : nicotine),
+    formatSpend(spend),
+    spend.length > 0 && unpriced > 0 && `price not set for ${unpriced}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function TodaySummary() {
   const { day, entries, lastLoggedAt } = useToday();
   const limit = limitOn(useMe().goals, day);
   const count = entries.length;
+  const unit = count === 1 ? 'pouch' : 'pouches';
   const spoken = `${formatPouches(count)} today${limit === null ? '' : `, limit ${limit}`}`;
 
   return (
@@ -33,7 +42,7 @@ export function TodaySummary() {
             {count}
           </Text>
           <Text variant="subheading" weight="regular" tone="secondary">
-            {limit === null ? 'today' : `of ${limit}`}
+            {limit === null ? unit : `of ${limit}`}
           </Text>
         </Row>
         {lastLoggedAt && <SinceLast loggedAt={lastLoggedAt} />}
