@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../context';
-import { forgetDevices } from '../sign-in/known-devices';
 import { endSessions } from './sessions';
 import { sessions } from './tables';
 
@@ -20,7 +19,6 @@ export const sessionRoutes: Feature = (api, context) => {
     '/sessions',
     { schema: { summary: 'Sign every device out', response: { 204: z.undefined() } } },
     async ({ caller }, reply) => {
-      await forgetDevices(context, caller.id);
       await endSessions(context, caller.id);
       context.events.emit('sessions-ended', caller.id);
       return reply.status(204).send();

@@ -122,6 +122,15 @@ describe('a new password', () => {
     expect((await steps.tryPassword(email, password)).status).toBe(200);
   });
 
+  test("takes away the other devices' own limits, and leaves this one's", async () => {
+    const [lost, kept] = [{ deviceKey: randomToken() }, { deviceKey: randomToken() }];
+    await steps.signIn(email, lost);
+    await steps.signIn(email, { password, ...kept });
+    await Promise.all(Array.from({ length: 5 }, () => steps.send(email)));
+    expect((await steps.send(email, lost)).status).toBe(429);
+    expect((await steps.send(email, kept)).status).toBe(204);
+  });
+
   test('shuts out a sign-in with the old one that was already being checked', async () => {
     await steps.signIn(email, { password });
     argon2.verify.mockImplementationOnce(async () => {

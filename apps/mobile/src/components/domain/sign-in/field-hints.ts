@@ -1,5 +1,7 @@
+import { isLoopback } from '@pouch/shared/hosts';
 import { CODE_MINUTES, MIN_PASSWORD_LENGTH } from '@pouch/shared/sign-in/schemas';
 import type { TextFieldProps } from '~/components/ui/text-field';
+import { serverUrl } from '~/lib/environment';
 
 // React Native turns `autoComplete` into iOS's text content type and Android's autofill hint.
 
@@ -32,9 +34,13 @@ export const newPasswordField = {
   passwordRules: `minlength: ${MIN_PASSWORD_LENGTH};`,
 } satisfies TextFieldProps;
 
+const whereToLook = isLoopback(new URL(serverUrl).hostname)
+  ? 'A local server prints it in its terminal.'
+  : 'Look in your spam folder.';
+
 export const codeField = {
   label: 'Code',
-  hint: `It works for ${CODE_MINUTES} minutes. No email? Look in your spam folder.`,
+  hint: `It works for ${CODE_MINUTES} minutes. No email? ${whereToLook}`,
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
 } satisfies TextFieldProps;

@@ -2,6 +2,7 @@ import { signInByPassword } from '@pouch/core/sign-in/by-email';
 import { passwordSignInSchema } from '@pouch/shared/sign-in/schemas';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Screen } from '~/components/layout/screen';
 import { Row } from '~/components/layout/stack';
 import { FormError, FormField } from '~/components/patterns/form';
@@ -26,12 +27,17 @@ export function PasswordSignInScreen() {
         name="email"
         {...usernameField}
         autoFocus={!typed}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() =>
+          form.values.password ? form.submit() : KeyboardController.setFocusTo('next')
+        }
         onChangeText={keepTyped}
       />
       <FormField form={form} name="password" {...passwordField} autoFocus={Boolean(typed)} />
       <FormError form={form} />
       <Button label="Sign in" busy={form.busy} onPress={form.submit} />
-      <Row justify="between" gap={0} wrap>
+      <Row justify="center" gap={0} wrap>
         <Button
           variant="quiet"
           size="small"

@@ -2,6 +2,7 @@ import { sendCode } from '@pouch/core/sign-in/by-email';
 import { useEffect, useState } from 'react';
 import { Button } from '~/components/ui/button';
 import { ErrorText } from '~/components/ui/error-text';
+import { Text } from '~/components/ui/text';
 import { showToast } from '~/components/ui/toast';
 import { client } from '~/lib/client';
 import { messageOf } from '~/lib/message-of';
@@ -39,15 +40,16 @@ export function ResendButton({ email, onSent }: { email: string; onSent: () => v
     setBusy(false);
   }
 
+  if (left > 0) {
+    return (
+      <Text variant="small" tone="muted" align="center" className="py-4">
+        You can ask for a new code in {left} s
+      </Text>
+    );
+  }
   return (
     <>
-      <Button
-        variant="quiet"
-        label={left > 0 ? `Send a new code in ${left} s` : 'Send a new code'}
-        disabled={left > 0}
-        busy={busy}
-        onPress={() => void resend()}
-      />
+      <Button variant="quiet" label="Send a new code" busy={busy} onPress={() => void resend()} />
       {error ? <ErrorText message={error} /> : null}
     </>
   );

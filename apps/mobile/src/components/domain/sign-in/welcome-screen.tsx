@@ -61,7 +61,7 @@ export function WelcomeScreen() {
           {'Nicotine\nPouch Tracker'}
         </Text>
         <Text tone="secondary" align="center">
-          Log in one tap. See the pattern. Cut down.
+          Log in one tap. See the pattern. Cut&nbsp;down.
         </Text>
       </Column>
       <WhySignedOut />
