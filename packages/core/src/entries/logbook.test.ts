@@ -54,6 +54,12 @@ describe('days', () => {
     expect((await logbook.add()).day).toBe('2026-06-10');
   });
 
+  test("a phone that reports a bare offset counts days in the profile's zone", async () => {
+    const { phone, logbook } = await phoneAt('2026-06-11T00:00Z', 'America/New_York');
+    phone.state.timezone = '+05:00';
+    expect((await logbook.add()).timezone).toBe('America/New_York');
+  });
+
   test('the repeated hour of a clock change holds both entries', async () => {
     const { logbook, history } = await phoneAt('2026-10-25T12:00Z', 'Europe/Stockholm');
     await logbook.add({ loggedAt: Date.parse('2026-10-25T00:30Z') });

@@ -21,9 +21,10 @@ export function createMeStore(device: Device, api: Api, database: Database, stor
 
   function timezone() {
     const { profile } = store.getState();
-    if (profile?.timezonePinned) return profile.timezone;
-    // Some phones report a bare offset, which is no zone that days can be counted in.
-    return timezoneSchema.safeParse(device.timezone()).data ?? profile?.timezone ?? 'UTC';
+    const own = device.timezone();
+    const wanted = profile?.timezonePinned ? [profile.timezone, own] : [own, profile?.timezone];
+    // A phone may report a bare offset, and an old one may not know the profile's zone.
+    return wanted.flatMap((name) => timezoneSchema.safeParse(name).data ?? [])[0] ?? 'UTC';
   }
 
   async function adopt(write: Promise<{ data?: Me }>) {
