@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { EntrySheetHost } from '~/components/domain/entries/entry-sheet';
+import { trialOfferOptions } from '~/components/domain/subscription/trial-offer';
 import { stackOptions } from '~/styles/stack-options';
 
 export default function MainLayout() {
@@ -7,7 +8,7 @@ export default function MainLayout() {
     <>
       <Stack screenOptions={stackOptions}>
         <Stack.Screen name="index" />
-        <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
+        <Stack.Screen name="paywall" options={trialOfferOptions} />
       </Stack>
       <EntrySheetHost />
     </>

@@ -1,6 +1,7 @@
 import type { Entitlement } from '@pouch/shared/billing/entitlement';
 import type { Offer } from '@pouch/shared/billing/offers';
-import { queryOptions } from '@tanstack/react-query';
+import { type QueryClient, queryOptions } from '@tanstack/react-query';
+import { ApiError } from '../api/api-error';
 import { TRANSIENT } from '../api/query-cache';
 
 /** A store. Each call that gives an entitlement also leaves it in the account's `me`. */
@@ -18,4 +19,15 @@ export const offersQuery = (billing: Billing, { state, trialUsed }: Entitlement)
     queryKey: ['offers', state, trialUsed],
     queryFn: () => billing.getOffers(),
     ...TRANSIENT,
+  });
+
+/** When the server refuses a read for want of Premium, the phone's entitlement is out of date. */
+export const recheckOnRefusal = (billing: Billing, queries: QueryClient) =>
+  queries.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'error') return;
+    const error: unknown = event.action.error;
+    if (error instanceof ApiError && error.code === 'premium_required') {
+      // The screen shows the refusal meanwhile, and its retry comes here again.
+      billing.getEntitlement().catch(() => undefined);
+    }
   });

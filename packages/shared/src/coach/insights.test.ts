@@ -119,7 +119,7 @@ describe('the trend', () => {
 
   test('states its figures, and no nicotine card when that falls too', () => {
     expect(cards('trend', usageOf(fewer))).toEqual([
-      'Down 20%. You logged 12 pouches a day in the last 14 days, and 15 in the 14 before. That is more than your usual ups and downs.',
+      'Down 20%. You logged 12 pouches a day in the last 14 days, and 15 in the 14 before. The change is bigger than your usual ups and downs.',
     ]);
   });
 

@@ -60,13 +60,16 @@ function describeCount(early: Half, late: Half) {
     `and ${figure(early.perDay)} in the ${early.days.length} before.`;
   const direction = compare(early, late, countOf);
   if (direction === 'steady') {
-    return { title: 'No clear trend', text: `${figures} That is within your usual ups and downs.` };
+    return {
+      title: 'No clear trend',
+      text: `${figures} Any change is within your usual ups and downs.`,
+    };
   }
   const size =
     early.perDay === 0 ? 'from none' : percent(Math.abs(late.perDay - early.perDay) / early.perDay);
   return {
     title: `${direction === 'down' ? 'Down' : 'Up'} ${size}`,
-    text: `${figures} That is more than your usual ups and downs.`,
+    text: `${figures} The change is bigger than your usual ups and downs.`,
   };
 }
 

@@ -6,6 +6,8 @@ import { formatHour } from '~/lib/format';
 
 export const useCoach = () => useQuery({ ...coachQuery(useAccount()), enabled: usePremium() });
 
-/** The server writes 13:00, which this phone may call 1 PM. */
+/** The server writes 13:00, which this phone may call 1 PM, kept on one line. */
 export const withLocalHours = (text: string) =>
-  text.replace(/\b(\d\d):00\b/g, (_, hour: string) => formatHour(Number(hour)));
+  text.replace(/\b(\d\d):00\b/g, (_, hour: string) =>
+    formatHour(Number(hour)).replace(' ', '\u00a0'),
+  );

@@ -60,7 +60,8 @@ function Summary({ product, average, count }: RatedProduct) {
         {productName(product)}
       </Text>
       <Text variant="small" tone="secondary">
-        {product.flavour} · {formatMg(product.strengthMg)} per pouch
+        {product.name.includes(product.flavour) ? '' : `${product.flavour} · `}
+        {formatMg(product.strengthMg)} per pouch
       </Text>
       <Row gap={12} wrap className="mt-2">
         {average !== null && <Text variant="title">{formatNumber(average)}</Text>}

@@ -5,6 +5,8 @@ import { Icon } from '~/components/ui/icon';
 import { Text } from '~/components/ui/text';
 import { OfferList } from './offer-list';
 
+export const PAYWALL_TITLE = 'See more with Premium';
+
 const BENEFITS = [
   'A coach that points out your trends',
   'Month view, trends and cost charts',
@@ -14,15 +16,21 @@ const BENEFITS = [
 
 export function Paywall() {
   return (
-    <Column gap={16} className="pt-2">
-      <Column gap={4}>
-        <Text role="heading" variant="heading">
-          See more with Premium
-        </Text>
-        <Text variant="small" tone="secondary">
-          Logging, goals, the calendar and your data are always free.
-        </Text>
-      </Column>
+    <Column gap={4} className="pt-2">
+      <Text role="heading" variant="heading">
+        {PAYWALL_TITLE}
+      </Text>
+      <PaywallBody />
+    </Column>
+  );
+}
+
+export function PaywallBody() {
+  return (
+    <Column gap={16}>
+      <Text variant="small" tone="secondary">
+        Logging, goals, the calendar and your data are always free.
+      </Text>
       <Card>
         {BENEFITS.map((benefit) => (
           <Row key={benefit} gap={12}>

@@ -1,8 +1,16 @@
 import { useEffect } from 'react';
-import { goBack, Screen } from '~/components/layout/screen';
+import { goBack } from '~/components/layout/screen';
 import { Button } from '~/components/ui/button';
+import { Sheet } from '~/components/ui/sheet';
 import { usePremium } from '~/hooks/use-premium';
-import { Paywall } from './paywall';
+import { PAYWALL_TITLE, PaywallBody } from './paywall';
+
+/** Leaves Home in view. A contained screen stays below the sheet on iOS; a modal would cover it. */
+export const trialOfferOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 /** Follows onboarding, and leaves by itself once an offer is taken. */
 export function TrialOffer() {
@@ -11,8 +19,9 @@ export function TrialOffer() {
     if (isPremium) goBack();
   }, [isPremium]);
   return (
-    <Screen footer={<Button variant="outline" label="Not now" onPress={goBack} />}>
-      <Paywall />
-    </Screen>
+    <Sheet open title={PAYWALL_TITLE} onClose={goBack}>
+      <PaywallBody />
+      <Button variant="outline" label="Not now" onPress={goBack} />
+    </Sheet>
   );
 }
