@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { befriend } from '@pouch/server/friends/test-friends';
+import { toggle } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { button } from './support/home';
 import { signIn } from './support/sign-in';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const search = (page: Page) => page.getByRole('searchbox', { name: 'Find by handle' });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true });
 
@@ -31,7 +32,7 @@ test('acceptance 9: a friend stays off the leaderboard until they opt in', async
   await button(phoneB, 'Accept Ada').click();
   await expect(button(phoneA, /Bo.*Private/)).toBeVisible();
 
-  const appear = phoneB.getByRole('switch', { name: 'Appear on leaderboards' });
+  const appear = toggle(phoneB, 'Appear on leaderboards');
   await expect(appear).not.toBeChecked();
   for (const [name, title] of [
     ['Weekly', 'Leaderboard · Last 7 days'],
@@ -47,7 +48,7 @@ test('acceptance 9: a friend stays off the leaderboard until they opt in', async
   await appear.click();
   await expect(shown(phoneA, 'Bo')).toBeVisible();
   await expect(shown(phoneA, 'Rank only')).toBeVisible();
-  await phoneB.getByRole('switch', { name: 'Share with friends' }).click();
+  await toggle(phoneB, 'Share with friends').click();
   await expect(shown(phoneA, '75% under · 3 pouches')).toBeVisible();
   await appear.click();
   await expect(shown(phoneA, 'Bo')).toBeHidden();
@@ -85,7 +86,7 @@ test('friends can be declined, removed, blocked and unblocked, and stay readable
   await expect(shown(page, 'Cy')).toHaveCount(0);
 
   await button(page, /Bo.*3 today/).click();
-  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await button(page, 'Block').click();
   await expect(shown(page, 'No friends yet')).toBeVisible();
   await search(page).fill(bo.handle);
   await button(page, 'Unblock Bo').click();

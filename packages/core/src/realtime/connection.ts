@@ -50,7 +50,9 @@ export function createConnection({ device, token }: Account, parts: ConnectionPa
     const socket = new parts.WebSocket(device.serverUrl.replace(/^http/i, 'ws') + REALTIME_PATH);
     current = socket;
     cancelTimer = device.after(REQUEST_TIMEOUT_MS, retryLater);
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    // On Android, closing a socket that is still connecting does nothing, and it opens anyway.
+    socket.onopen = () =>
+      socket === current ? socket.send(JSON.stringify({ token })) : socket.close();
     // A close follows every error.
     socket.onerror = () => undefined;
     socket.onmessage = ({ data }) => {
