@@ -18,6 +18,9 @@ test('a code gets through typing slips, outages, a wrong try and a resend', asyn
   await expect(textbox(page, 'Email')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByText('Not a medical service')).toBeVisible();
+  await button(page, 'Privacy').click();
+  await expect(page).toHaveURL('/privacy');
+  await button(page, 'Back').click();
   await button(page, 'Continue with Google').click();
   await alert(page, 'not set up on this server');
 

@@ -72,9 +72,17 @@ export function WelcomeScreen() {
       />
       <Divider label="or" />
       <Button variant="outline" label="Continue with email" onPress={continueWithEmail} />
-      <Text variant="caption" weight="regular" tone="muted" align="center">
-        For adults. {DISCLAIMER}
-      </Text>
+      <Column gap={0} align="center">
+        <Text variant="caption" weight="regular" tone="muted" align="center">
+          For adults. {DISCLAIMER}
+        </Text>
+        <Button
+          variant="quiet"
+          size="small"
+          label="Privacy"
+          onPress={() => router.push('/privacy')}
+        />
+      </Column>
     </Screen>
   );
 }
