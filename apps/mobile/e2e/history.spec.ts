@@ -20,16 +20,17 @@ async function drawn(page, name) {
 }
 const near = (pixels) => ({ asymmetricMatch: (actual) => Math.abs(actual - pixels) <= 5 });
 
-test.beforeEach(async ({ page, server }) => {
+async function stopClocks(page, server) {
   server.setTime(NOW);
   await page.clock.setFixedTime(NOW);
-});
+}
 
 test('bars are drawn to scale, follow every change, and lead to their entries', async ({
   page,
   context,
   server,
 }) => {
+  await stopClocks(page, server);
   const user = await signUpWithProduct(server, { premium: true });
   await user.call('POST', '/goals', { target: 8, startDate: '2026-09-01' });
   await user.addEntries([
@@ -102,6 +103,7 @@ test('bars are drawn to scale, follow every change, and lead to their entries', 
 });
 
 test('acceptance 2: a pouch from a can of 20 at 6.00 costs 0.30', async ({ page, server }) => {
+  await stopClocks(page, server);
   const user = await server.signUp();
   await openHome(page, server, user);
   await button(page, /^Default product/).click();
@@ -127,6 +129,7 @@ test('acceptance 5: deleting from a calendar day lowers its count and the spend'
   page,
   server,
 }) => {
+  await stopClocks(page, server);
   const user = await signUpWithProduct(server);
   await user.addEntries(onDay('2026-09-14', 3, { productId: user.product.id, unitCost: '0.3' }));
   await openHome(page, server, user);
@@ -140,4 +143,30 @@ test('acceptance 5: deleting from a calendar day lowers its count and the spend'
   await expect(button(page, /September 14.*2 pouches/)).toBeVisible();
   await tab(page, 'Home').click();
   await expect(button(page, 'Cost, $0.60, Last 7 days')).toBeVisible();
+});
+
+// On the real clock: the zoned dates of date-fns extend Date, which Playwright's clock replaces.
+test('a chart that could not load says so and recovers, here on a day of 25 hours', async ({
+  page,
+  context,
+  server,
+}) => {
+  const timezone = 'America/Santiago';
+  const user = await server.signUp({ timezone, timezonePinned: true });
+  await user.addEntries([{ loggedAt: '2026-04-05T02:30Z' }, { loggedAt: '2026-04-05T03:30Z' }]);
+  await openHome(page, server, user);
+  await context.setOffline(true);
+  await tab(page, 'History').click();
+  await expect(page.getByText(/needs a connection to load the charts/)).toBeVisible();
+  await context.setOffline(false);
+
+  await tab(page, 'Calendar').click();
+  await button(page, /choose a month/).click();
+  await page.getByRole('radiogroup', { name: '2026' }).getByRole('radio', { name: 'Apr' }).click();
+  await button(page, /April 4.*2 pouches/).click();
+  await tab(page, 'Day').click();
+  await expect(page.getByText('so it has 25 hours')).toBeVisible();
+  await expect
+    .poll(async () => (await drawn(page, /^11\sPM · 2 pouches/)).within)
+    .toEqual(near(123));
 });

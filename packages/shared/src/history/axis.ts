@@ -1,5 +1,5 @@
 const MOST_STEPS = 4;
-const ROUND_STEPS = [1, 2, 3, 4, 5, 10];
+const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
 
 /** Round values from 0 to just past the peak. No step is below `finest`, a power of ten. */
 export function ticksUpTo(peak: number, finest = 1): number[] {

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { Chip } from '../ui/chip';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
@@ -23,19 +22,25 @@ type Props = {
 export function PeriodStepper({ label, unit, onPick, onPrevious, onNext, onToday }: Props) {
   return (
     <View className="-mr-3 flex-row items-center">
-      <View className="flex-1 items-start pr-2">
+      <View className="flex-1 items-start">
         <Touchable
           aria-label={`${label}, choose a month`}
           onPress={onPick}
           className="max-w-full flex-row items-center gap-1"
         >
-          <Text aria-live="polite" variant="strong">
+          <Text aria-live="polite" weight="semibold">
             {label}
           </Text>
           <Icon icon={ChevronDown} size={16} tone="muted" />
         </Touchable>
       </View>
-      {onToday && <Chip label="Today" onPress={onToday} />}
+      {onToday && (
+        <Touchable onPress={onToday} className="items-end justify-center">
+          <Text variant="small" weight="medium" tone="secondary">
+            Today
+          </Text>
+        </Touchable>
+      )}
       <IconButton
         icon={ChevronLeft}
         tone="primary"

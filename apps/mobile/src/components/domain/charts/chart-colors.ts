@@ -1,7 +1,7 @@
 import { colors } from '@pouch/shared/design/tokens';
 
 /** From the top of a plot to its baseline, so that a taller bar is also a brighter one. */
-export const barFill = ['#ffffff', '#e5e5e5', '#6b6b6b'];
+export const barFill = ['#ffffff', '#ededed', '#858585'];
 export const areaFill = [`${colors.primary}38`, `${colors.primary}00`];
 
 /** For no pouches, then for each level. Every one has a contrast of 4.5 with its text. */

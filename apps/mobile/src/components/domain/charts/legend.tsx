@@ -17,7 +17,7 @@ const marks = {
   dot: <View className="h-1 w-1 rounded-full bg-muted" />,
 };
 
-const Caption = ({ children }: { children: string }) => (
+export const Caption = ({ children }: { children: string }) => (
   <Text variant="caption" weight="regular" tone="muted">
     {children}
   </Text>

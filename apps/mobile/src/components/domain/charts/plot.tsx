@@ -12,6 +12,7 @@ import { Scrub } from './scrub';
 const top = 12;
 const baseline = 196;
 const labelGap = 8;
+const markerRoom = 4;
 /** A long line gets a stop for every few points, so that a screen reader can get through it. */
 const mostStops = 31;
 
@@ -56,7 +57,7 @@ export function Plot({ name, slots, peak, sceneFor, selected, onSelect, ...axis 
   }
 
   function plotAcross(fullWidth: number) {
-    const width = fullWidth - left;
+    const width = fullWidth - left - markerRoom;
     const slotWidth = width / slots.length;
     const centreOf = (index: number) => left + (index + 0.5) * slotWidth;
     const area = { left, top, width, baseline };
@@ -106,17 +107,19 @@ export function Plot({ name, slots, peak, sceneFor, selected, onSelect, ...axis 
           style={{ left, width }}
           onDrag={(x) => select(slotAt(x, width, slots.length))}
         >
-          {slots.map(({ description }, index) =>
-            (slots.length - 1 - index) % stride === 0 ? (
-              <Pressable
-                key={index}
-                role="button"
-                aria-label={description}
-                className="flex-1"
-                onPress={() => select(index)}
-              />
-            ) : null,
-          )}
+          {(dragging) =>
+            slots.map(({ description }, index) =>
+              (slots.length - 1 - index) % stride === 0 ? (
+                <Pressable
+                  key={index}
+                  role="button"
+                  aria-label={description}
+                  className="flex-1"
+                  onPress={() => !dragging && select(index)}
+                />
+              ) : null,
+            )
+          }
         </Scrub>
       </>
     );

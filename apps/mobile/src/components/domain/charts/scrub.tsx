@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -9,17 +9,24 @@ const scrollStart = 10;
 type Props = Pick<ViewProps, 'style' | 'className'> & {
   onDrag: (x: number, y: number) => void;
   onTap?: (x: number, y: number) => void;
-  children: ReactNode;
+  /** Buttons inside must rest during a drag, or a mouse drag ends as a click on the first. */
+  children: (dragging: boolean) => ReactNode;
 };
 
 /** Follows a sideways drag, and leaves an upright one to the page. */
 export function Scrub({ onDrag, onTap, children, ...view }: Props) {
+  const [dragging, setDragging] = useState(false);
   const drag = Gesture.Pan()
     .withTestId('scrub')
     .runOnJS(true)
     .activeOffsetX([-dragStart, dragStart])
     .failOffsetY([-scrollStart, scrollStart])
-    .onUpdate(({ x, y }) => onDrag(x, y));
+    .onStart(() => setDragging(true))
+    .onUpdate(({ x, y }) => onDrag(x, y))
+    .onEnd(({ x, y }, finished) => {
+      if (finished) onDrag(x, y);
+      setTimeout(() => setDragging(false));
+    });
   const tap = Gesture.Tap()
     .runOnJS(true)
     .enabled(onTap !== undefined)
@@ -29,7 +36,7 @@ export function Scrub({ onDrag, onTap, children, ...view }: Props) {
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View collapsable={false} {...view}>
-        {children}
+        {children(dragging)}
       </View>
     </GestureDetector>
   );

@@ -65,18 +65,20 @@ export function HeatMapCard({ days }: { days: { day: Day; hours: number[] }[] })
       <>
         <Drawing scene={{ kind: 'cells', radius: 3, cells }} />
         <Scrub onDrag={select} onTap={select}>
-          {rows.map(({ name, label, hours }) => (
-            <View
-              key={name}
-              accessible
-              role="img"
-              aria-label={describeRow(name, hours)}
-              className="justify-center"
-              style={{ height: rowHeight }}
-            >
-              <AxisText>{label}</AxisText>
-            </View>
-          ))}
+          {() =>
+            rows.map(({ name, label, hours }) => (
+              <View
+                key={name}
+                accessible
+                role="img"
+                aria-label={describeRow(name, hours)}
+                className="justify-center"
+                style={{ height: rowHeight }}
+              >
+                <AxisText>{label}</AxisText>
+              </View>
+            ))
+          }
         </Scrub>
         {selected !== undefined && (
           <View
@@ -114,7 +116,7 @@ export function HeatMapCard({ days }: { days: { day: Day; hours: number[] }[] })
               : joinFacts(momentOf(selected), formatPouches(counts[selected] ?? 0))
           }
           position={hourOf(selected ?? 0) / hoursInDay}
-          hint="Pouches by weekday and hour. Tap for a count."
+          hint="Tap an hour for its count"
         />
         <Measured height={height + 6 + lineHeight}>{mapAcross}</Measured>
       </Column>

@@ -36,12 +36,23 @@ export function PeriodView({ active, measure, onMeasure, onOpenDay, ...wanted }:
   if (!read.data) return null;
 
   const { period, pouches, firstDay } = read.data;
+  if (!firstDay) {
+    return (
+      <BlankState
+        icon={ChartColumn}
+        title="No logs yet"
+        line="Tap Log pouch on Home, and your pattern shows here."
+        action={{ label: 'Add a missed pouch', onPress: () => openEntrySheet({ day: today }) }}
+      />
+    );
+  }
+
   const summary = summarise(read.data, measure, limitOn, { now, today, timezone });
   const isDay = period.kind === 'day';
   const hours = isDay ? hoursIn(period.from, pouches[0]?.timezone ?? timezone) : 24;
 
   return (
-    <DayEntries listed={isDay && firstDay ? { day: period.from, entries: pouches } : undefined}>
+    <DayEntries listed={isDay ? { day: period.from, entries: pouches } : undefined}>
       <UsageCard
         period={period}
         bars={barsOf(read.data, limitOn, today)}
@@ -56,19 +67,9 @@ export function PeriodView({ active, measure, onMeasure, onOpenDay, ...wanted }:
           message={`The clocks change on this day, so it has ${formatNumber(hours)} hours.`}
         />
       )}
-      {firstDay ? (
-        <>
-          <MeasureSwitch measure={measure} onMeasure={onMeasure} />
-          <PeriodStats period={period} summary={summary} measure={measure} />
-        </>
-      ) : (
-        <BlankState
-          icon={ChartColumn}
-          title="No logs yet"
-          line="Tap Log pouch on Home, and your pattern shows here."
-          action={{ label: 'Add a missed pouch', onPress: () => openEntrySheet({ day: today }) }}
-        />
-      )}
+
+      <MeasureSwitch measure={measure} onMeasure={onMeasure} />
+      <PeriodStats period={period} summary={summary} measure={measure} />
     </DayEntries>
   );
 }

@@ -7,11 +7,10 @@ import {
 } from '@pouch/shared/history/trend';
 import { useMemo, useState } from 'react';
 import { Card } from '~/components/ui/card';
-import { Text } from '~/components/ui/text';
 import { formatDay, formatNumber } from '~/lib/format';
 import { monthLabels } from '../charts/axis-labels';
 import { Headline } from '../charts/headline';
-import { Legend, LegendKey, LimitKey } from '../charts/legend';
+import { Caption, Legend, LegendKey, LimitKey } from '../charts/legend';
 import { LineChart, type LinePoint } from '../charts/line-chart';
 import { useLimitOn } from './use-limit-on';
 import { describeMissingStrength, describeRatio, formatAmount, joinFacts } from './wording';
@@ -75,9 +74,7 @@ export function TrendCard({ records, measure }: { records: TrendRecords; measure
         <LimitKey limits={points.map(({ limit }) => limit)} />
       </Legend>
       {measure === 'nicotine' && withoutStrength > 0 && (
-        <Text variant="caption" weight="regular" tone="muted">
-          {describeMissingStrength(withoutStrength)}
-        </Text>
+        <Caption>{describeMissingStrength(withoutStrength)}</Caption>
       )}
     </Card>
   );

@@ -8,12 +8,11 @@ import { useState } from 'react';
 import { Row } from '~/components/layout/stack';
 import { Card } from '~/components/ui/card';
 import { Chip } from '~/components/ui/chip';
-import { Text } from '~/components/ui/text';
 import { formatDay, formatNumber } from '~/lib/format';
 import { dayLabel, hourLabel } from '../charts/axis-labels';
 import { type Bar, BarChart } from '../charts/bar-chart';
 import { Headline } from '../charts/headline';
-import { Legend, LegendKey, LimitKey } from '../charts/legend';
+import { Caption, Legend, LegendKey, LimitKey } from '../charts/legend';
 import { describeBar, describeChange, describeMissingStrength } from './wording';
 
 type Props = {
@@ -33,6 +32,7 @@ export function UsageCard({ period, bars, summary, measure, today, onOpenDay }: 
 
   const { usage, change } = summary;
   const inPouches = measure === 'pouches';
+  const name = `${inPouches ? 'Pouches' : 'Nicotine'} by ${period.kind === 'day' ? 'hour' : 'day'}`;
   const drawn = bars.map((bar, index): Bar => ({
     value: amountOf(bar.usage, measure),
     description: describeBar(bar, measure),
@@ -52,7 +52,7 @@ export function UsageCard({ period, bars, summary, measure, today, onOpenDay }: 
         }
       />
       <BarChart
-        name={`${inPouches ? 'Pouches' : 'Nicotine'} by ${period.kind === 'day' ? 'hour' : 'day'}`}
+        name={name}
         bars={drawn}
         formatTick={formatNumber}
         selected={selected}
@@ -60,21 +60,22 @@ export function UsageCard({ period, bars, summary, measure, today, onOpenDay }: 
       />
       <Row className="-mt-2 min-h-touch">
         <Legend>
+          {drawn.every(({ limit = null }) => limit === null) && <Caption>{name}</Caption>}
           <LimitKey limits={drawn.map(({ limit }) => limit ?? null)} />
           {drawn.some(({ over }) => over) && <LegendKey mark="over" label="Over the limit" />}
           {!inPouches && usage.withoutStrength > 0 && (
-            <Text variant="caption" weight="regular" tone="muted">
-              {describeMissingStrength(usage.withoutStrength)}
-            </Text>
+            <Caption>{describeMissingStrength(usage.withoutStrength)}</Caption>
           )}
         </Legend>
         {chosen?.tracked && (
-          <Chip
-            label="Entries"
-            icon={ChevronRight}
-            aria-label={`Entries of ${formatDay(chosen.day)}`}
-            onPress={() => onOpenDay(chosen.day)}
-          />
+          <Row>
+            <Chip
+              label="Entries"
+              icon={ChevronRight}
+              aria-label={`Entries of ${formatDay(chosen.day)}`}
+              onPress={() => onOpenDay(chosen.day)}
+            />
+          </Row>
         )}
       </Row>
     </Card>

@@ -66,12 +66,14 @@ export function describeRatio(ratio: number | null, other: string, rate = ''): R
 export const describeChange = ({ ratio, partial, perDay }: Change, kind: PeriodKind) =>
   describeRatio(ratio, periodsBefore[kind][partial ? 'part' : 'whole'], perDay ? ' a day' : '');
 
+const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
+
 export function describeGap({ after, until }: Gap, period: Period): string {
   const moment = ({ day, loggedAt, timezone }: Pouch) => {
     const time = formatTime(loggedAt, timezone);
     if (period.kind === 'day' && day === period.from) return time;
     const withinWeek = period.kind === 'week' && day >= period.from;
-    return `${formatDay(day, withinWeek ? 'weekdayShort' : 'short')} ${time}`;
+    return unbroken(`${formatDay(day, withinWeek ? 'weekdayShort' : 'short')} ${time}`);
   };
   if (until === 'now') return `Since ${moment(after)}, and counting`;
   if (until === 'end of period') return `From ${moment(after)} on`;

@@ -40,13 +40,17 @@ function Bar({ x, width, top, cut, dimmed, baseline }: BarShape & { baseline: nu
     height: Math.max(0, to - from),
   });
   return (
-    <Group opacity={dimmed ? 0.45 : 1}>
-      <RoundedRect {...box} clip={between(cut === null ? 0 : cut + halfGap, baseline)} />
+    <>
+      <RoundedRect
+        {...box}
+        opacity={dimmed ? 0.45 : 1}
+        clip={between(cut === null ? 0 : cut + halfGap, baseline)}
+      />
       {cut !== null && (
         <RoundedRect {...box} clip={between(0, cut - halfGap)}>
           <ColorShader color={colors.warning} />
         </RoundedRect>
       )}
-    </Group>
+    </>
   );
 }
