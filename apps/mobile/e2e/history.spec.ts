@@ -135,6 +135,7 @@ test('acceptance 5: deleting from a calendar day lowers its count and the spend'
   await openHome(page, server, user);
   await tab(page, 'History').click();
   await tab(page, 'Calendar').click();
+  await expect(page.getByRole('group', { name: 'Calendar' })).toContainText(/^SunMon/);
   await button(page, /September 14.*3 pouches/).click();
   await expect(page.getByText('Mon, Sep 14 · 3 pouches · $0.90')).toBeVisible();
 
@@ -146,7 +147,7 @@ test('acceptance 5: deleting from a calendar day lowers its count and the spend'
 });
 
 // On the real clock: the zoned dates of date-fns extend Date, which Playwright's clock replaces.
-test('a chart that could not load says so and recovers, here on a day of 25 hours', async ({
+test('a chart that could not load says so and recovers, here on a day of 25 hours and one of 200 pouches', async ({
   page,
   context,
   server,
@@ -154,6 +155,7 @@ test('a chart that could not load says so and recovers, here on a day of 25 hour
   const timezone = 'America/Santiago';
   const user = await server.signUp({ timezone, timezonePinned: true });
   await user.addEntries([{ loggedAt: '2026-04-05T02:30Z' }, { loggedAt: '2026-04-05T03:30Z' }]);
+  await user.addEntries(Array(200).fill({ loggedAt: '2026-04-05T15:00Z' }));
   await openHome(page, server, user);
   await context.setOffline(true);
   await tab(page, 'History').click();
@@ -169,4 +171,11 @@ test('a chart that could not load says so and recovers, here on a day of 25 hour
   await expect
     .poll(async () => (await drawn(page, /^11\sPM · 2 pouches/)).within)
     .toEqual(near(123));
+
+  const deleteButtons = button(page, /^Delete the entry/);
+  await button(page, 'Next day').click();
+  await expect(button(page, /^11\sAM · 200 pouches/)).toBeVisible();
+  await button(page, 'Previous day').click();
+  await deleteButtons.first().scrollIntoViewIfNeeded();
+  await expect(deleteButtons).toHaveCount(2);
 });

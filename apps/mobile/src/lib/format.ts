@@ -6,9 +6,6 @@ const [calendar] = getCalendars();
 
 export const uses24HourClock = calendar.uses24hourClock ?? false;
 
-/** 0 is Sunday, as in date-fns. */
-export const firstWeekday = (calendar.firstWeekday ?? 2) - 1;
-
 const hourCycle = uses24HourClock ? 'h23' : 'h12';
 
 const styles = {

@@ -4,7 +4,7 @@ import { calendarOf } from '@pouch/shared/history/calendar';
 import { Row } from '~/components/layout/stack';
 import { ErrorState } from '~/components/patterns/error-state';
 import { useAccount, useDay } from '~/hooks/use-account';
-import { firstWeekday } from '~/lib/format';
+import { firstWeekday } from '~/lib/first-weekday';
 import { LegendKey, ShadeLegend } from '../charts/legend';
 import { CalendarGrid } from './calendar-grid';
 import { DayEntries } from './day-entries';

@@ -3,7 +3,7 @@ import type { Day } from '@pouch/shared/days';
 import { earliestDayToAdd } from '@pouch/shared/entries/rules';
 import { spendOn } from '@pouch/shared/entries/spend';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Column, Row } from '~/components/layout/stack';
 import { List } from '~/components/patterns/list';
 import { Chip } from '~/components/ui/chip';
@@ -19,11 +19,24 @@ type Listed = { day: Day; entries: LocalEntry[] };
 const renderEntry = ({ item }: { item: LocalEntry }) => <EntryRow entry={item} />;
 const keyOf = ({ id }: LocalEntry) => id;
 
+const rowDelayMs = 60;
+
+/**
+ * The rows follow a moment later, so that paging paints the chart without waiting for them.
+ * Not `useDeferredValue`: FlashList keeps its data outside React, and crashes in a concurrent render.
+ */
+function useRows(entries: LocalEntry[] | undefined) {
+  const [rows, setRows] = useState<LocalEntry[]>([]);
+  useEffect(() => {
+    const timer = setTimeout(() => setRows([...(entries ?? [])].reverse()), rowDelayMs);
+    return () => clearTimeout(timer);
+  }, [entries]);
+  return rows;
+}
+
 /** The scrolling body of a view: its children, then the entries of a day, newest first. */
 export function DayEntries({ listed, children }: { listed?: Listed; children: ReactNode }) {
-  const entries = listed?.entries;
-  // The rows follow a moment later, so that paging paints the chart without waiting for them.
-  const rows = useDeferredValue(useMemo(() => [...(entries ?? [])].reverse(), [entries]));
+  const rows = useRows(listed?.entries);
   return (
     <List
       data={rows}
