@@ -1,6 +1,7 @@
 // npm runs this before it packs, and when it installs from git. It cannot install a pnpm workspace.
 import { execSync } from 'node:child_process';
-import { basename } from 'node:path';
+import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 const { npm_execpath: runner = '', npm_command: command } = process.env;
 
@@ -17,4 +18,15 @@ if (!basename(runner).startsWith('pnpm') || command === 'pack') {
   };
   execSync('npx --yes pnpm@10 install --frozen-lockfile --prod=false', options);
   execSync('npx --yes pnpm@10 build', options);
+}
+
+// Installing globally from git, npm first links the package's place to its temporary clone, then
+// unpacks through that link and deletes the clone. Its last run of this script undoes the link.
+const { npm_config_global: isGlobal, npm_package_name: name, _PACOTE_NO_PREPARE_ } = process.env;
+if (isGlobal && !_PACOTE_NO_PREPARE_ && basename(process.cwd()).startsWith('git-clone')) {
+  const place = join(execSync('npm root --global', { encoding: 'utf8' }).trim(), name);
+  if (existsSync(place) && realpathSync(place) === process.cwd()) {
+    unlinkSync(place);
+    mkdirSync(place);
+  }
 }
