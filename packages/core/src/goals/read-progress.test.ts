@@ -1,7 +1,7 @@
 import { startTestServer } from '@pouch/server/testing/test-server';
 import { addDays, ALL_DAYS, timeOn } from '@pouch/shared/days';
-import { editPlans } from '@pouch/shared/goals/limit';
-import { goalProgress } from '@pouch/shared/goals/progress';
+import { editPlans, limitOn } from '@pouch/shared/goals/limit';
+import { progressAfter } from '@pouch/shared/goals/progress';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openTestPhone } from '../testing/test-phone';
@@ -35,8 +35,13 @@ test("the phone's database and the shared rule judge every day alike", async () 
   const edits = fc.array(plan, { minLength: 1 });
   const agrees = fc.asyncProperty(edits, day(-5, 1), async (written, today) => {
     const plans = written.reduce((kept, edit) => editPlans(kept, edit, today), []);
+    const missed = counts.filter(
+      ({ day, count }) =>
+        day <= today && count > (limitOn([{ plans, endedOn: null }], day) ?? Infinity),
+    );
+    const misses = { count: missed.length, last: missed.at(-1)?.day ?? null };
     expect(await readGoalProgress(history, plans, today)).toEqual(
-      goalProgress(plans, counts, today),
+      progressAfter(plans, misses, today),
     );
   });
   await fc.assert(agrees, { seed: 1, numRuns: 200 });

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, eachDay, localDay } from '../days';
-import { editPlans, limitOn, zeroDate } from './limit';
+import { editPlans, limitChanges, limitOn, zeroDate } from './limit';
 import { firstLowering, reviewDays } from './milestones';
-import { goalProgress } from './progress';
+import { missedDays, progressAfter } from './progress';
 import { offeredPlan } from './typed-plan';
 
 const TODAY = '2026-09-15';
@@ -16,6 +16,11 @@ const plan = (from, target, stepDown = null, stepEveryDays = null) => ({
 });
 const limit = (plans, on) => limitOn([{ plans, endedOn: null }], on);
 const counts = (...pairs) => pairs.map(([offset, count]) => ({ day: day(offset), count }));
+
+function goalProgress(plans, logged, today) {
+  const missed = missedDays(limitChanges(plans), logged).filter((on) => on <= today);
+  return progressAfter(plans, { count: missed.length, last: missed.at(-1) ?? null }, today);
+}
 
 describe('limits', () => {
   test('10 less 1 every 7 days, started 14 days ago, is 8 today and 0 after 70 days', () => {

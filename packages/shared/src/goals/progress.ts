@@ -1,5 +1,5 @@
 import { type Day, daysBetween } from '../days';
-import { type LimitChange, limitChanges } from './limit';
+import type { LimitChange } from './limit';
 import type { Plan } from './schemas';
 
 export interface DayCount {
@@ -54,10 +54,4 @@ export function progressAfter(
     // Rounded down, so that 100% means every day.
     percentMet: finishedDays > 0 ? Math.floor((metDays * 100) / finishedDays) : null,
   };
-}
-
-/** The same from each day's count, where no database can sum up the misses. */
-export function goalProgress(plans: readonly Plan[], counts: readonly DayCount[], today: Day) {
-  const missed = missedDays(limitChanges(plans), counts).filter((day) => day <= today);
-  return progressAfter(plans, { count: missed.length, last: missed.at(-1) ?? null }, today);
 }
