@@ -7,10 +7,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { Screen } from '~/components/layout/screen';
 import { Column } from '~/components/layout/stack';
 import { BlankState } from '~/components/patterns/blank-state';
-import { ErrorState } from '~/components/patterns/error-state';
-import { LoadingState } from '~/components/patterns/loading-state';
+import { Loaded } from '~/components/patterns/loaded';
 import { Notice } from '~/components/patterns/notice';
-import { StaleNotice } from '~/components/patterns/stale-notice';
+import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { Button } from '~/components/ui/button';
 import { ProgressBar } from '~/components/ui/progress-bar';
 import { Text } from '~/components/ui/text';
@@ -23,17 +22,22 @@ import { InsightCard } from './insight-card';
 import { useCoach } from './use-coach';
 
 export function CoachScreen() {
-  const { data: coach, error, refetch } = useCoach();
+  const query = useCoach();
+  const coach = query.data;
   const canRefresh = usePremium() && coach?.daysMissing === 0;
   return (
     <Screen title="Coach" gap={12} footer={canRefresh && <RefreshButton coach={coach} />}>
       <PremiumGate>
-        {coach && <StaleNotice error={error} />}
-        {!coach && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
-        {coach && coach.daysMissing > 0 && <TooFewDays logged={DAYS_NEEDED - coach.daysMissing} />}
-        {coach?.insights.map((insight) => (
-          <InsightCard key={insight.id} insight={insight} />
-        ))}
+        <OfflineNotice />
+        <Loaded query={query}>
+          {({ daysMissing, insights }) =>
+            daysMissing > 0 ? (
+              <TooFewDays logged={DAYS_NEEDED - daysMissing} />
+            ) : (
+              insights.map((insight) => <InsightCard key={insight.id} insight={insight} />)
+            )
+          }
+        </Loaded>
       </PremiumGate>
     </Screen>
   );

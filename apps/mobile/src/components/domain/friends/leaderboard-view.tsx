@@ -5,11 +5,11 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { Section } from '~/components/layout/section';
 import { BlankState } from '~/components/patterns/blank-state';
 import { ListRow } from '~/components/patterns/list-row';
+import { Loaded } from '~/components/patterns/loaded';
 import { RowGroup } from '~/components/patterns/row-group';
 import { Avatar } from '~/components/ui/avatar';
 import { Text } from '~/components/ui/text';
 import { useAccount, useMe } from '~/hooks/use-account';
-import { Loaded } from './loaded';
 import { describeStanding } from './standing';
 
 const titles = { daily: 'Leaderboard · Today', weekly: 'Leaderboard · Last 7 days' };

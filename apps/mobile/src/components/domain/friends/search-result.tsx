@@ -5,11 +5,11 @@ import { useQuery } from '@tanstack/react-query';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { BlankState } from '~/components/patterns/blank-state';
 import { LoadingState } from '~/components/patterns/loading-state';
+import { Loaded } from '~/components/patterns/loaded';
 import { RowGroup } from '~/components/patterns/row-group';
 import { Text } from '~/components/ui/text';
 import { useAccount, useMe } from '~/hooks/use-account';
 import { useSettled } from '~/hooks/use-settled';
-import { Loaded } from './loaded';
 import { BlockedRow, FriendRow, IncomingRow, SentRow, StrangerRow } from './person-rows';
 
 /** The row of someone who is on a list already, which needs no connection. */

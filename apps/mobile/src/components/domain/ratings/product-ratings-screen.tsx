@@ -1,16 +1,16 @@
 import { productRatingsQuery } from '@pouch/core/ratings/queries';
 import { productName } from '@pouch/shared/products/label';
-import type { RatedProduct } from '@pouch/shared/ratings/schemas';
+import type { ProductRatings, RatedProduct } from '@pouch/shared/ratings/schemas';
 import { useQuery } from '@tanstack/react-query';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Screen } from '~/components/layout/screen';
 import { Column, Row } from '~/components/layout/stack';
-import { ErrorState } from '~/components/patterns/error-state';
-import { LoadingState } from '~/components/patterns/loading-state';
+import { Loaded } from '~/components/patterns/loaded';
 import { Notice } from '~/components/patterns/notice';
-import { StaleNotice } from '~/components/patterns/stale-notice';
+import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { Text } from '~/components/ui/text';
 import { useAccount } from '~/hooks/use-account';
+import { usePremium } from '~/hooks/use-premium';
 import { formatCount, formatMg, formatNumber } from '~/lib/format';
 import { PremiumGate } from '../subscription/premium-gate';
 import { NoteList } from './note-list';
@@ -23,31 +23,33 @@ const WHY_UNRATABLE = {
 };
 
 export function ProductRatingsScreen({ productId }: { productId: string }) {
+  const query = useQuery({
+    ...productRatingsQuery(useAccount(), productId),
+    enabled: usePremium(),
+  });
   return (
     <Screen title="Ratings" gap={20}>
       <PremiumGate>
-        <ProductPage productId={productId} />
+        <OfflineNotice />
+        <Loaded query={query}>{(page) => <ProductPage {...page} />}</Loaded>
       </PremiumGate>
     </Screen>
   );
 }
 
-function ProductPage({ productId }: { productId: string }) {
-  const { data, error, refetch } = useQuery(productRatingsQuery(useAccount(), productId));
-  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
-  const { product, own, notes } = data;
+function ProductPage({ own, notes, ...rated }: ProductRatings) {
+  const { id: productId, status } = rated.product;
   return (
     <>
-      <StaleNotice error={error} />
-      <Summary {...data} />
-      {product.status === 'approved' ? (
+      <Summary {...rated} />
+      {status === 'approved' ? (
         <>
           {/* The form starts again from each rating that is saved. */}
           <RatingForm key={`${own?.stars} ${own?.note}`} productId={productId} own={own} />
           <NoteList productId={productId} notes={notes} />
         </>
       ) : (
-        <Notice icon={Hourglass} message={WHY_UNRATABLE[product.status]} />
+        <Notice icon={Hourglass} message={WHY_UNRATABLE[status]} />
       )}
     </>
   );

@@ -12,10 +12,11 @@ import { Section } from '~/components/layout/section';
 import { BlankState } from '~/components/patterns/blank-state';
 import { ErrorState } from '~/components/patterns/error-state';
 import { ListRow } from '~/components/patterns/list-row';
+import { NoAnswerNotice } from '~/components/patterns/loaded';
 import { LoadingState } from '~/components/patterns/loading-state';
+import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { RowGroup } from '~/components/patterns/row-group';
 import { SearchField } from '~/components/patterns/search-field';
-import { StaleNotice } from '~/components/patterns/stale-notice';
 import { Button } from '~/components/ui/button';
 import { useAccount, useMe } from '~/hooks/use-account';
 import { usePremium } from '~/hooks/use-premium';
@@ -33,6 +34,7 @@ export function RatingsScreen() {
   return (
     <Screen title="Ratings" action={usePremium() && add}>
       <PremiumGate>
+        <OfflineNotice />
         <SearchField
           label="Brand, flavour or strength"
           value={text}
@@ -56,7 +58,7 @@ function Matches({ text }: { text: string }) {
   const more = data?.more ? 'There are more. Search to find yours.' : undefined;
   return (
     <>
-      <StaleNotice error={error} />
+      {error && <NoAnswerNotice />}
       {found.length === 0 ? (
         <BlankState
           icon={SearchX}
