@@ -91,5 +91,7 @@ export const signInRoutes: Feature = (api, context) => {
   );
 
   googleRoutes(api, context);
-  repeatWhileListening(api, TIDY_EVERY_MS, () => forgetExpired(context));
+  repeatWhileListening(api, TIDY_EVERY_MS, () => forgetExpired(context), {
+    firstPauseMs: TIDY_EVERY_MS,
+  });
 };
