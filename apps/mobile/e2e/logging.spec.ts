@@ -9,7 +9,7 @@ import {
   synced,
   todayCount,
 } from './support/home';
-import { textbox, welcome } from './support/sign-in';
+import { signIn, textbox, welcome } from './support/sign-in';
 
 const NOON = Date.parse('2026-09-16T12:00:00Z');
 const HOUR = 3_600_000;
@@ -142,4 +142,28 @@ test('today starts over at midnight, and one tap mends what a wrong clock logged
   await button(page, 'Correct the time').click();
   await expect(page.getByText('Nothing is waiting to be sent.')).toBeVisible();
   expect((await entriesOnServer(user))[1].loggedAt).toBe('2026-09-16T12:00:00.000Z');
+});
+
+test('a new phone shows its first download, and logs during it', async ({ page, server }) => {
+  server.setTime(NOON);
+  await page.clock.setFixedTime(NOON);
+  const user = await signUpWithProduct(server);
+  // Three of these are today's. They have no price, and come down last.
+  await user.addEntries(
+    Array.from({ length: 600 }, (_, n) => ({ loggedAt: NOON - (599 - n) * 5 * HOUR - HOUR })),
+  );
+  let resume = () => {};
+  const resumed = new Promise<void>((resolve) => (resume = resolve));
+  await page.route(/changes\?cursor=/, (route) => resumed.then(() => route.continue()));
+
+  await signIn(page, server, user.email);
+  await expect(page.getByText('Downloading your history, 83%')).toBeVisible();
+  await logPouch(page);
+  resume();
+  await synced(page);
+  await expect(page.getByText('Downloading your history')).toBeHidden();
+  await expect(page.getByText('at least 6 mg · $0.30 · price not set for 3')).toBeVisible();
+  await expect(page.getByTestId('entry')).toHaveCount(3);
+  await button(page, 'Show all 4').click();
+  await expect(page.getByTestId('entry')).toHaveCount(4);
 });
