@@ -158,10 +158,13 @@ test('a new phone shows its first download, and logs during it', async ({ page, 
 
   await signIn(page, server, user.email);
   await expect(page.getByText('Downloading your history, 83%')).toBeVisible();
+  await expect(page.getByText('since the last pouch')).toBeHidden();
+  await expect(button(page, /^Cost/)).toBeHidden();
   await logPouch(page);
   resume();
   await synced(page);
   await expect(page.getByText('Downloading your history')).toBeHidden();
+  await expect(button(page, /^Cost/)).toBeVisible();
   await expect(page.getByText('at least 6 mg · $0.30 · price not set for 3')).toBeVisible();
   await expect(page.getByTestId('entry')).toHaveCount(3);
   await button(page, 'Show all 4').click();

@@ -7,7 +7,7 @@ import { CoachCard } from '../coach/coach-card';
 import { CostCard } from '../cost/cost-card';
 import { GoalCard } from '../goals/goal-card';
 import { PouchesCard } from '../products/pouches-card';
-import { DownloadProgress } from '../sync/download-progress';
+import { DownloadProgress, useIsDownloading } from '../sync/download-progress';
 import { SyncBadge } from '../sync/sync-badge';
 import { LatestEntries } from './latest-entries';
 import { LogControls } from './log-controls';
@@ -15,6 +15,8 @@ import { TodaySummary } from './today-summary';
 
 /** Each part reads its own data, so a tap redraws the count and little else. */
 export const HomePage = memo(function HomePage() {
+  // On half a history the cards would be wrong, and each page would make them read it all again.
+  const isDownloading = useIsDownloading();
   return (
     <Page gap={12} footer={<LogControls />}>
       <Column gap={0}>
@@ -28,12 +30,14 @@ export const HomePage = memo(function HomePage() {
       </Column>
       <DownloadProgress />
       <LatestEntries />
-      <Grid>
-        <GoalCard />
-        <CostCard />
-        <CoachCard />
-        <PouchesCard />
-      </Grid>
+      {!isDownloading && (
+        <Grid>
+          <GoalCard />
+          <CostCard />
+          <CoachCard />
+          <PouchesCard />
+        </Grid>
+      )}
     </Page>
   );
 });

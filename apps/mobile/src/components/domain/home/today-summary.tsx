@@ -5,6 +5,7 @@ import { Column, Row } from '~/components/layout/stack';
 import { Text } from '~/components/ui/text';
 import { useMe, useToday } from '~/hooks/use-account';
 import { formatMg, formatPouches, formatSpend } from '~/lib/format';
+import { useIsDownloading } from '../sync/download-progress';
 import { LimitBar } from './limit-bar';
 import { SinceLast } from './since-last';
 
@@ -31,6 +32,8 @@ export function TodaySummary() {
   const { day, entries, lastLoggedAt } = useToday();
   const limit = limitOn(useMe().goals, day);
   const count = entries.length;
+  // Old entries come down first, so until the end the latest one here may be years old.
+  const knowsLast = !useIsDownloading() || count > 0;
   const unit = count === 1 ? 'pouch' : 'pouches';
   const spoken = `${formatPouches(count)} today${limit === null ? '' : `, limit ${limit}`}`;
 
@@ -45,7 +48,7 @@ export function TodaySummary() {
             {limit === null ? unit : `of ${limit}`}
           </Text>
         </Row>
-        {lastLoggedAt && <SinceLast loggedAt={lastLoggedAt} />}
+        {knowsLast && lastLoggedAt && <SinceLast loggedAt={lastLoggedAt} />}
       </Row>
       {limit !== null && <LimitBar count={count} limit={limit} />}
       {(limit !== null || count > 0) && (

@@ -4,6 +4,9 @@ import { ProgressBar } from '~/components/ui/progress-bar';
 import { Text } from '~/components/ui/text';
 import { useAccount } from '~/hooks/use-account';
 
+export const useIsDownloading = () =>
+  useStore(useAccount().sync.status, ({ download }) => download !== null);
+
 export function DownloadProgress() {
   const download = useStore(useAccount().sync.status, (status) => status.download);
   if (download === null) return null;
