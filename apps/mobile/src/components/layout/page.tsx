@@ -1,6 +1,6 @@
 import { gutter, type Space } from '@pouch/shared/design/tokens';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,8 @@ export function Page({ children, footer, gap = 16, scroll = true }: PageProps) {
     <View className="flex-1">
       {scroll ? (
         <KeyboardAwareScrollView
+          // A browser's keyboard can scroll only what it can focus.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           bottomOffset={footerHeight + 48}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ ...content, paddingBottom: footer ? 12 : bottom + 24 }}
