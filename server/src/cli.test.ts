@@ -7,10 +7,8 @@ import pg from 'pg';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { callerAt, putNewEntry, signInByCode } from './testing/http-caller';
 import { runCommand, startServerProcess } from './testing/server-process';
-import { POSTGRES_URL } from './testing/test-database';
 
-// These use the embedded database whichever one the other tests use.
-describe.skipIf(POSTGRES_URL)('the command', () => {
+describe('the command', () => {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'pouch-data-'));
   let running;
   afterAll(async () => {

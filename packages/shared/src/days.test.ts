@@ -28,6 +28,15 @@ test.each([
   expect((timeOn(addDays(day, 1), zone) - timeOn(day, zone)) / HOUR_MS).toBe(hours);
 });
 
+test.each([
+  ['2026-10-25', 2, '2026-10-25T00:30:00.000Z'],
+  ['2026-10-25', 3, '2026-10-25T02:30:00.000Z'],
+  ['2026-03-29', 2, '2026-03-29T01:30:00.000Z'],
+  ['2026-03-29', 4, '2026-03-29T02:30:00.000Z'],
+])('in Stockholm on %s, half past %i is %s', (day, hour, instant) => {
+  expect(new Date(timeOn(day, 'Europe/Stockholm', hour, 30)).toISOString()).toBe(instant);
+});
+
 test('a wall-clock time survives the round trip in a zone with minutes in its offset', () => {
   expect(clockTime(timeOn('2026-09-16', 'Asia/Kathmandu', 0, 10), 'Asia/Kathmandu')).toBe('00:10');
 });

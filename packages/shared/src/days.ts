@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
 import { addDays as addCalendarDays } from 'date-fns/addDays';
 import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
@@ -56,11 +56,16 @@ export function localTime(time: number, timezone: string): { day: Day; hour: num
 
 export const localDay = (time: number, timezone: string) => localTime(time, timezone).day;
 
-/** The moment when a wall clock in the zone shows this time; midnight by default. */
+/**
+ * The moment when a wall clock in the zone shows this time; midnight by default. Of a repeated time
+ * it gives the first, and a time that the clocks skip moves forward with them.
+ */
 export function timeOn(day: Day, timezone: string, hour = 0, minute = 0): number {
-  const date = new Date(day);
-  const [year, month, dayOfMonth] = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
-  return new TZDate(year, month, dayOfMonth, hour, minute, timezone).getTime();
+  const wallClock = Date.parse(day) + hour * HOUR_MS + minute * MINUTE_MS;
+  const byOffsetAt = (time: number) => wallClock - tzOffset(timezone, new Date(time)) * MINUTE_MS;
+  const [before, after] = [byOffsetAt(wallClock - DAY_MS), byOffsetAt(wallClock + DAY_MS)];
+  if (before === after || byOffsetAt(before) === before) return before;
+  return byOffsetAt(after) === after ? after : before;
 }
 
 export const addDays = (day: Day, count: number) =>
