@@ -55,7 +55,11 @@ export function LogControls() {
     <>
       <Row justify="between">
         <DefaultProduct />
-        <Touchable aria-label={OPTIONS} onPress={openOptions} className="flex-1 justify-center">
+        <Touchable
+          aria-label={OPTIONS}
+          onPress={openOptions}
+          className="grow basis-20 shrink-0 justify-center"
+        >
           <Text
             variant="caption"
             weight="regular"

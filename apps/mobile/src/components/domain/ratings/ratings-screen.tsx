@@ -17,7 +17,7 @@ import { LoadingState } from '~/components/patterns/loading-state';
 import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { RowGroup } from '~/components/patterns/row-group';
 import { SearchField } from '~/components/patterns/search-field';
-import { Button } from '~/components/ui/button';
+import { IconButton } from '~/components/ui/icon-button';
 import { useAccount, useMe } from '~/hooks/use-account';
 import { usePremium } from '~/hooks/use-premium';
 import { useSettled } from '~/hooks/use-settled';
@@ -28,9 +28,7 @@ const addProduct = () => router.push('/add-product');
 
 export function RatingsScreen() {
   const [text, setText] = useState('');
-  const add = (
-    <Button variant="quiet" size="small" icon={Plus} label="Add product" onPress={addProduct} />
-  );
+  const add = <IconButton icon={Plus} label="Add product" onPress={addProduct} />;
   return (
     <Screen title="Ratings" action={usePremium() && add}>
       <PremiumGate>
