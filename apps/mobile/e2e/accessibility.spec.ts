@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, localDay } from '@pouch/shared/days';
 import { touchTarget } from '@pouch/shared/design/tokens';
 import { expect, test } from './support/fixtures';
 import { button, openHome, signUpWithProduct, syncBadge } from './support/home';
-import { welcome } from './support/sign-in';
+import { enterCode, textbox, welcome } from './support/sign-in';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -43,10 +43,6 @@ test('every screen passes axe, and its controls fit a thumb and a 320 pt phone',
   server,
 }) => {
   test.slow();
-  await page.goto('/');
-  await expect(welcome(page)).toBeVisible();
-  await check(page, 'Welcome');
-
   const user = await signUpWithProduct(server, { premium: true });
   const now = Date.now();
   await user.call('POST', '/goals', { target: 6, startDate: localDay(now - 9 * DAY_MS, 'UTC') });
@@ -74,9 +70,42 @@ test('every screen passes axe, and its controls fit a thumb and a 320 pt phone',
     await check(page, name);
   }
 
-  for (const route of routes) {
+  for (const route of [...routes, `/ratings/${user.product.id}`, '/privacy']) {
     await page.goto(route);
     await expect(page.getByRole('heading').first()).toBeVisible();
     await check(page, route);
   }
+});
+
+test('so does the way in, and what a free user sees first', async ({ page, server }) => {
+  await page.goto('/');
+  await expect(welcome(page)).toBeVisible();
+  await check(page, 'Welcome');
+  await welcome(page).click();
+  await textbox(page, 'Email').fill('newcomer@example.com');
+  await check(page, 'Email');
+  await button(page, 'Email me a code').click();
+  await expect(textbox(page, 'Code')).toBeVisible();
+  await check(page, 'Code');
+  await enterCode(page, server, 'newcomer@example.com');
+
+  await textbox(page, 'Display name').fill('Newcomer');
+  await textbox(page, 'Handle').fill('newcomer');
+  await check(page, 'Step 1');
+  for (const [step, leave] of [
+    [2, 'Continue'],
+    [3, 'Skip for now'],
+  ]) {
+    await button(page, leave).click();
+    await expect(page.getByText(`Step ${step} of 3`)).toBeVisible();
+    await check(page, `Step ${step}`);
+  }
+  await button(page, 'Skip for now').click();
+  await button(page, 'Not now').click({ trial: true });
+  await check(page, 'The trial offer');
+  await button(page, 'Not now').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await check(page, 'An empty Home');
+  await page.getByRole('tab', { name: 'Friends' }).click();
+  await check(page, 'The Paywall');
 });
