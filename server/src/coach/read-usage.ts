@@ -1,5 +1,5 @@
 import { DAYS_NEEDED } from '@pouch/shared/coach/schemas';
-import { type Usage, windowStart } from '@pouch/shared/coach/usage';
+import { LONG_WINDOW_DAYS, type Usage, WINDOW_DAYS, windowStart } from '@pouch/shared/coach/usage';
 import { addDays, type Day, eachDay } from '@pouch/shared/days';
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -23,8 +23,8 @@ export async function readUsage(
   firstDay: Day,
   today: Day,
 ): Promise<Usage> {
-  const from = windowStart(firstDay, today);
-  const inWindow = loggedBetween(userId, { from, to: today });
+  const from = windowStart(firstDay, today, LONG_WINDOW_DAYS);
+  const recentFrom = windowStart(firstDay, today, WINDOW_DAYS);
   const [totals, hours] = await Promise.all([
     db
       .select({
@@ -34,17 +34,17 @@ export async function readUsage(
         nicotineMg: sql`coalesce(sum(${logEntries.strengthMg}), 0)`.mapWith(Number),
       })
       .from(logEntries)
-      .where(inWindow)
+      .where(loggedBetween(userId, { from, to: today }))
       .groupBy(logEntries.day),
     db
       .select({ hour: logEntries.hour, count: count() })
       .from(logEntries)
-      .where(inWindow)
+      .where(loggedBetween(userId, { from: recentFrom, to: today }))
       .groupBy(logEntries.hour),
   ]);
   const byDay = new Map(totals.map((total) => [total.day, total]));
   const days = eachDay({ from, to: addDays(today, -1) }).map(
     (day) => byDay.get(day) ?? { day, count: 0, measured: 0, nicotineMg: 0 },
   );
-  return { today, days, hours };
+  return { today, days: days.slice(-WINDOW_DAYS), earlier: days.slice(0, -WINDOW_DAYS), hours };
 }

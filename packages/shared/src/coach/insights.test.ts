@@ -3,7 +3,8 @@ import { addDays, weekdayOf } from '../days';
 import { findInsights } from './insights';
 
 const TODAY = '2026-09-16';
-const DAYS = Array.from({ length: 28 }, (_, index) => addDays(TODAY, index - 28));
+const lastDays = (length) => Array.from({ length }, (_, index) => addDays(TODAY, index - length));
+const DAYS = lastDays(28);
 
 /** A linear congruential generator: the same histories on every run. */
 function randomFrom(seed) {
@@ -19,11 +20,11 @@ function poisson(random, rate) {
 const dayOf = (day, count, mg = 6) => ({ day, count, measured: count, nicotineMg: count * mg });
 
 /** Pouches fall at random between 07:00 and 23:00, at the day's own rate. */
-function drawUsage(random, { rate = () => 15, peakHour, mg = () => 6 }) {
+function drawUsage(random, { rate = () => 15, peakHour, mg = () => 6, length = 28 }) {
   const weights = Array.from({ length: 16 }, (_, index) => (index + 7 === peakHour ? 3 : 1));
   const whole = weights.reduce((total, weight) => total + weight);
   const hours = weights.map((_, index) => ({ hour: index + 7, count: 0 }));
-  const days = DAYS.map((day, index) => {
+  const days = lastDays(length).map((day, index) => {
     const dayRate = rate(index, random);
     const drawn = dayOf(day, 0);
     weights.forEach((weight, slot) => {
@@ -35,7 +36,7 @@ function drawUsage(random, { rate = () => 15, peakHour, mg = () => 6 }) {
     });
     return drawn;
   });
-  return { today: TODAY, days, hours };
+  return { today: TODAY, days: days.slice(-28), earlier: days.slice(0, -28), hours };
 }
 
 /** The share of 1,000 histories with a card whose title matches. */
@@ -52,7 +53,7 @@ const fall = (index) => (index < 14 ? 15 : 10.5);
 const weekend = (index) => (weekdayOf(DAYS[index]) % 6 === 0 ? 1.35 : 0.86);
 const ANY_TREND = /^(Down|Up|More|Fewer)/;
 
-describe('on 1,000 seeded histories of 28 days at about 15 a day', () => {
+describe('on 1,000 seeded histories at about 15 a day, of 28 days unless they say more', () => {
   const atLeast = (least) => (share) => share >= least;
   const atMost = (most) => (share) => share <= most;
 
@@ -70,7 +71,14 @@ describe('on 1,000 seeded histories of 28 days at about 15 a day', () => {
       { rate: (index) => 15 - (4.5 * index) / 27 },
       atLeast(0.25),
     ],
+    [
+      'one fewer every two weeks is found after 12 weeks',
+      /^Down/,
+      { length: 84, rate: (index) => 18 - Math.floor(index / 14) },
+      atLeast(0.75),
+    ],
     ['flat use is rarely a trend', ANY_TREND, {}, atMost(0.05)],
+    ['nor are 12 flat weeks', ANY_TREND, { length: 84 }, atMost(0.05)],
     ['nor are heavy weekends', ANY_TREND, { rate: (index) => 15 * weekend(index) }, atMost(0.05)],
     ['nor are erratic days', ANY_TREND, { rate: (_, random) => 7 + 16 * random() }, atMost(0.05)],
     [
@@ -101,6 +109,7 @@ const HOURS = [
 const usageOf = (counts, mg = () => 6) => ({
   today: TODAY,
   days: DAYS.slice(-counts.length).map((day, index) => dayOf(day, counts[index], mg(index))),
+  earlier: [],
   hours: counts.some(Boolean) ? HOURS : [],
 });
 const repeat = (count, times) => Array(times).fill(count);
@@ -121,6 +130,16 @@ describe('the trend', () => {
     expect(cards('trend', usageOf(fewer))).toEqual([
       'Down 20%. You logged 12 pouches a day in the last 14 days, and 15 in the 14 before. The change is bigger than your usual ups and downs.',
     ]);
+  });
+
+  test('looks 12 weeks back only when the last four show nothing', () => {
+    const earlier = lastDays(84)
+      .slice(0, 56)
+      .map((day, index) => dayOf(day, index < 42 ? 16 : 12));
+    const [slow] = findInsights({ ...usageOf(repeat(12, 28)), earlier }, []);
+    expect(slow).toMatchObject({ title: 'Down 25%', periodStart: '2026-06-24' });
+    expect(slow.text).toContain('12 pouches a day in the last 42 days, and 16 in the 42 before');
+    expect(cards('trend', { ...usageOf(fewer), earlier })[0]).toContain('in the last 14 days');
   });
 
   test('notices nicotine rising while the count falls', () => {

@@ -11,16 +11,15 @@ export interface Sample {
 
 export type Direction = 'down' | 'steady' | 'up';
 
-/** The normal quantile that leaves 3% in the two tails: the share of flat histories called a trend. */
-const NORMAL_CUTOFF = 2.17;
+/** Normal quantiles that leave 3% and 1% in the two tails: the flat histories called a trend. */
+export const CUTOFFS = { usual: 2.17, strict: 2.58 };
 /** Very regular habits make even a trivial change stand out. */
 const SMALLEST_CHANGE = 0.05;
 /** With fewer degrees of freedom there is too little to measure the noise from. */
 const LEAST_FREEDOM = 4;
 
 /** The same cutoff for Student's t, by the Cornish-Fisher expansion. */
-function cutoffFor(freedom: number) {
-  const z = NORMAL_CUTOFF;
+function cutoffFor(z: number, freedom: number) {
   return (
     z + (z ** 3 + z) / (4 * freedom) + (5 * z ** 5 + 16 * z ** 3 + 3 * z) / (96 * freedom ** 2)
   );
@@ -30,7 +29,7 @@ function cutoffFor(freedom: number) {
  * Whether the later half differs from the earlier by more than the samples' own noise: a t-test of
  * the halves within each weekday, so that heavy weekends count as neither a trend nor noise.
  */
-export function directionOf(samples: readonly Sample[]): Direction {
+export function directionOf(samples: readonly Sample[], cutoff = CUTOFFS.usual): Direction {
   const weekdays = new Set(samples.map(({ weekday }) => weekday));
   const centred = [...weekdays].flatMap((weekday) => {
     const alike = samples.filter((sample) => sample.weekday === weekday);
@@ -44,7 +43,7 @@ export function directionOf(samples: readonly Sample[]): Direction {
 
   const change = sum(centred.map(({ x, y }) => x * y)) / spread;
   const variance = sum(centred.map(({ x, y }) => (y - change * x) ** 2)) / freedom;
-  const noise = cutoffFor(freedom) * Math.sqrt(variance / spread);
+  const noise = cutoffFor(cutoff, freedom) * Math.sqrt(variance / spread);
   const trivial = SMALLEST_CHANGE * mean(samples.map(({ value }) => value));
   if (Math.abs(change) <= Math.max(noise, trivial)) return 'steady';
   return change < 0 ? 'down' : 'up';

@@ -1,6 +1,6 @@
 import { weekdayOf } from '../days';
 import type { Finding } from './schemas';
-import { directionOf, mean, sum } from './statistics';
+import { CUTOFFS, type Direction, directionOf, mean, sum } from './statistics';
 import { type DayUsage, periodStartOf, type Usage } from './usage';
 import { days, figure, percent, pouches } from './wording';
 
@@ -27,11 +27,17 @@ function halfOf(part: DayUsage[]): Half {
   };
 }
 
+function halvesOf(period: DayUsage[]): [early: Half, late: Half] {
+  const middle = Math.ceil(period.length / 2);
+  return [halfOf(period.slice(0, middle)), halfOf(period.slice(middle))];
+}
+
 /** Days for which `valueOf` gives nothing are left out. */
 function compare(
   early: Half,
   late: Half,
   valueOf: (day: DayUsage, half: Half) => number | undefined,
+  cutoff?: number,
 ) {
   return directionOf(
     [early, late].flatMap((half) =>
@@ -42,6 +48,7 @@ function compare(
           : { value, weekday: weekdayOf(day.day), late: half === late };
       }),
     ),
+    cutoff,
   );
 }
 
@@ -54,22 +61,24 @@ const strengthOf = ({ nicotineMg, measured }: DayUsage) =>
 const nicotineOf = ({ nicotineMg, count, measured }: DayUsage, { strengthMg }: Half) =>
   nicotineMg + (count - measured) * strengthMg;
 
-function describeCount(early: Half, late: Half) {
+function describeCount(early: Half, late: Half, direction: Direction) {
   const figures =
     `You logged ${pouches(late.perDay)} a day in the last ${days(late.days.length)}, ` +
     `and ${figure(early.perDay)} in the ${early.days.length} before.`;
-  const direction = compare(early, late, countOf);
+
+  const empty = [...early.days, ...late.days].filter(({ count }) => count === 0).length;
+  const zeros = empty > 0 ? ` This counts ${days(empty)} with nothing logged as 0.` : '';
   if (direction === 'steady') {
     return {
       title: 'No clear trend',
-      text: `${figures} Any change is within your usual ups and downs.`,
+      text: `${figures} Any change is within your usual ups and downs.${zeros}`,
     };
   }
   const size =
     early.perDay === 0 ? 'from none' : percent(Math.abs(late.perDay - early.perDay) / early.perDay);
   return {
     title: `${direction === 'down' ? 'Down' : 'Up'} ${size}`,
-    text: `${figures} The change is bigger than your usual ups and downs.`,
+    text: `${figures} The change is bigger than your usual ups and downs.${zeros}`,
   };
 }
 
@@ -93,7 +102,17 @@ function describeNicotine(early: Half, late: Half) {
   };
 }
 
-function describeTrend(period: DayUsage[]) {
+/** A second look at the same days, so it is held to a stricter level. */
+function describeSlowTrend(period: DayUsage[], earlier: DayUsage[]) {
+  const [first] = earlier;
+  if (!first || earlier.length < TREND_DAYS) return undefined;
+  const [early, late] = halvesOf([...earlier, ...period]);
+  const direction = compare(early, late, countOf, CUTOFFS.strict);
+  if (direction === 'steady') return undefined;
+  return { ...describeCount(early, late, direction), periodStart: first.day };
+}
+
+function describeTrend({ days: period, earlier }: Usage) {
   const counts = period.map(countOf);
   if (sum(counts) === 0) {
     return [
@@ -113,11 +132,10 @@ function describeTrend(period: DayUsage[]) {
       },
     ];
   }
-  const middle = Math.ceil(period.length / 2);
-  const [early, late] = [halfOf(period.slice(0, middle)), halfOf(period.slice(middle))];
-  const count = describeCount(early, late);
-  const empty = counts.filter((logged) => logged === 0).length;
-  if (empty > 0) count.text += ` This counts ${days(empty)} with nothing logged as 0.`;
+  const [early, late] = halvesOf(period);
+  const direction = compare(early, late, countOf);
+  const slow = direction === 'steady' ? describeSlowTrend(period, earlier) : undefined;
+  const count = slow ?? describeCount(early, late, direction);
   const nicotine = describeNicotine(early, late);
   return nicotine ? [count, nicotine] : [count];
 }
@@ -125,5 +143,5 @@ function describeTrend(period: DayUsage[]) {
 export function findTrends(usage: Usage): Finding[] {
   if (usage.days.length === 0) return [];
   const periodStart = periodStartOf(usage);
-  return describeTrend(usage.days).map((card) => ({ kind: 'trend', periodStart, ...card }));
+  return describeTrend(usage).map((card) => ({ kind: 'trend', periodStart, ...card }));
 }

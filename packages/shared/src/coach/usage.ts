@@ -1,7 +1,9 @@
 import { addDays, type Day } from '../days';
 
-/** The coach reads no further back than this many finished days. */
+/** The finished days that the cards speak of. */
 export const WINDOW_DAYS = 28;
+/** Only a trend that is too slow to show in the window looks this far back. */
+export const LONG_WINDOW_DAYS = 84;
 
 export interface DayUsage {
   day: Day;
@@ -16,14 +18,16 @@ export interface Usage {
   today: Day;
   /** Each finished day of the window, oldest first, empty days too. */
   days: DayUsage[];
-  /** Pouches in each hour of the clock, over those days and today. */
+  /** The days of the long window that come before those. */
+  earlier: DayUsage[];
+  /** Pouches in each hour of the clock, over the window and today. */
   hours: { hour: number; count: number }[];
 }
 
 export const periodStartOf = ({ days, today }: Usage) => days[0]?.day ?? today;
 
 /** Days before the first entry were not tracked, so they are no part of the window. */
-export function windowStart(firstLoggedDay: Day, today: Day): Day {
-  const earliest = addDays(today, -WINDOW_DAYS);
+export function windowStart(firstLoggedDay: Day, today: Day, length: number): Day {
+  const earliest = addDays(today, -length);
   return firstLoggedDay > earliest ? firstLoggedDay : earliest;
 }
