@@ -18,7 +18,8 @@ export function Providers({ children }: { children: ReactNode }) {
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
+      {/* Preloading would open the keyboard unseen at each launch, and Home has no field. */}
+      <KeyboardProvider preload={false}>
         <StatusBar style="light" />
         <QueryClientProvider client={client.queries}>
           <AppFrame>

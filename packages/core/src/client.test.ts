@@ -123,3 +123,13 @@ test.each(['http://pouches.example', 'http://localhost.example', 'ftp://localhos
     expect(send).not.toHaveBeenCalled();
   },
 );
+
+test('a database that failed to get ready is tried again on the same connection', async () => {
+  const sqlite = await phone.device.openDatabase();
+  const open = vi.spyOn(phone.device, 'openDatabase').mockResolvedValue(sqlite);
+  vi.spyOn(sqlite, 'exec').mockRejectedValueOnce(new Error('disk full'));
+  await phone.restart();
+  expect(phone.session.status).toBe('unavailable');
+  expect((await phone.client.start()).id).toBe(user.id);
+  expect(open).toHaveBeenCalledOnce();
+});

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Account, AccountService } from './account';
 import { answer, createApi, requireSecureAddress } from './api/api';
 import { createQueryClient } from './api/query-cache';
-import type { Device } from './device';
+import type { Device, Sqlite } from './device';
 import { type OpenAccount, openAccount } from './session/open-account';
 import {
   keepOnlyUnsynced,
@@ -37,10 +37,14 @@ export function createClient(device: Device, services: AccountService[] = []) {
   const session = createStore<Session>(() => ({ status: 'starting' }));
   const queries = createQueryClient();
   const takeTurn = createTurns();
+  let sqlite: Sqlite | undefined;
   let database: Database | undefined;
   let current: OpenAccount | undefined;
 
-  const stored = async () => (database ??= await prepareDatabase(await device.openDatabase()));
+  // Opened once, even if preparing it fails: on Android a second handle shares the first one's
+  // connection, which closes when either is collected.
+  const stored = async () =>
+    (database ??= await prepareDatabase((sqlite ??= await device.openDatabase())));
 
   /** The one place that clears the phone. A feature that keeps something joins as a service. */
   async function becomeSignedOut(reason: Ending | null) {
@@ -56,11 +60,8 @@ export function createClient(device: Device, services: AccountService[] = []) {
   async function resume() {
     const record = await readOpenAccount(await stored());
     // A keychain outlives an uninstall, so a token counts only beside its account's record.
-    const token = record && (await device.secrets.get(TOKEN_KEY));
-    if (!record || !token) {
-      if (record) await suspendAccounts(await stored());
-      return becomeSignedOut(record ? 'refused' : null);
-    }
+    if (!record) return becomeSignedOut(null);
+    const token = (await device.secrets.get(TOKEN_KEY)) ?? '';
     const opened: OpenAccount = await openAccount({
       device,
       database: await stored(),
@@ -73,24 +74,29 @@ export function createClient(device: Device, services: AccountService[] = []) {
         end(opened, code === 'account_deleted' ? 'deleted' : 'refused').catch(() => undefined);
       },
     });
+    // A restored backup has no token. Its account still opens, to take in the widget's taps.
+    if (!token) return leave(opened, 'refused').finally(opened.close);
     current = opened;
     session.setState({ status: 'signed-in', account: opened.account }, true);
     void opened.account.refresh();
   }
 
+  async function leave(opened: OpenAccount, ending: Ending) {
+    if (ending !== 'deleted') await opened.collect();
+    opened.close();
+    current = undefined;
+    try {
+      await CLEAR_STORED[ending](await stored(), opened.key);
+    } catch (error) {
+      session.setState({ status: 'unavailable', error }, true);
+      throw error;
+    }
+    await becomeSignedOut(ending);
+  }
+
   const end = (opened: OpenAccount | undefined, ending: Ending) =>
     takeTurn(async () => {
-      if (!opened || opened !== current) return;
-      if (ending !== 'deleted') await opened.collect();
-      opened.close();
-      current = undefined;
-      try {
-        await CLEAR_STORED[ending](await stored(), opened.key);
-      } catch (error) {
-        session.setState({ status: 'unavailable', error }, true);
-        throw error;
-      }
-      await becomeSignedOut(ending);
+      if (opened && opened === current) await leave(opened, ending);
     });
 
   return {

@@ -9,7 +9,10 @@ export const client = createClient(device, services);
 
 function catchUp(isReady: boolean) {
   const session = client.session.getState();
-  if (isReady && session.status === 'signed-in') void session.account.refresh();
+  if (!isReady) return;
+  if (session.status === 'signed-in') void session.account.refresh();
+  // iOS refuses the keychain to an app that it starts before the phone's first unlock.
+  if (session.status === 'unavailable') void client.start();
 }
 
 watchEnvironment();

@@ -54,3 +54,21 @@ test('a Google link signs in only the phone that began it, also after the app wa
   expect(phone.account.me.getState().email).toBe(email);
   phone.client.stop();
 });
+
+test('a code still signs in when the connection drops just after it was accepted', async () => {
+  let isCutOff = true;
+  const phone = await openTestPhone(server, undefined, {
+    fetch: (request, init) =>
+      isCutOff && request.url.endsWith('/me') ? Promise.reject(new Error()) : fetch(request, init),
+  });
+  const email = newAddress();
+  await sendCode(phone.client, email);
+  const proof = { email, code: server.inbox.codeFor(email) };
+  await expect(signInByCode(phone.client, proof)).rejects.toThrow('needs a connection');
+  isCutOff = false;
+  await signInByCode(phone.client, proof);
+  expect(phone.account.me.getState().email).toBe(email);
+
+  await phone.client.signOut();
+  await expect(signInByCode(phone.client, proof)).rejects.toThrow('wrong or has expired');
+});

@@ -84,3 +84,15 @@ test('deleting the account empties the widget, taps included', async () => {
   await phone.client.forgetDeletedAccount();
   expect(timeline).toEqual([{ props: {} }]);
 });
+
+test('a phone that has lost its token keeps the taps for the next sign-in', async () => {
+  tap(0);
+  phone.secrets.clear();
+  await phone.restart();
+  expect([phone.session, timeline]).toEqual([
+    { status: 'signed-out', reason: 'refused' },
+    [{ props: {} }],
+  ]);
+  await phone.signIn(user);
+  expect(await onServer()).toMatchObject([{ source: 'widget' }]);
+});
