@@ -11,6 +11,7 @@ import {
   timeOn,
   timezoneSchema,
   weekEnding,
+  zoneOf,
 } from './days';
 
 test('periods follow the calendar', () => {
@@ -57,4 +58,15 @@ test('a run of times reads as Intl reads each, across clock changes', () => {
     expect(times.map((time) => clockTime(time, timeZone))).toEqual(times.map(intl.format));
   });
   fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test.each([
+  ['Asia/Kolkata', '2026-09-16', 5, '05:45'],
+  ['America/Not_Yet', '2026-09-15', 21, '21:15'],
+  ['Pacific/Not_Yet', '2026-09-16', 14, '14:15'],
+])('an entry in %s keeps its own day and hour on this phone', (timezone, day, hour, shown) => {
+  const loggedAt = '2026-09-16T00:15:00.000Z';
+  const zone = zoneOf({ loggedAt, day, hour, timezone });
+  expect(clockTime(Date.parse(loggedAt), zone)).toBe(shown);
+  expect(timeOn(day, zone, hour, Number(shown.slice(3)))).toBe(Date.parse(loggedAt));
 });

@@ -41,7 +41,7 @@ function offsetAt(time: number, timezone: string): number {
 }
 
 /** A date whose UTC fields are what a clock in the zone shows. */
-const wallClockAt = (time: number, timezone: string) =>
+export const wallClockAt = (time: number, timezone: string) =>
   new Date(time + offsetAt(time, timezone) * MINUTE_MS);
 
 /** As HH:mm. */
@@ -111,6 +111,17 @@ function findZone(name: string): string | undefined {
     }
   }
   return knownZones.get(key);
+}
+
+/**
+ * The zone in which to read an entry's times. A phone may not know the one that another device
+ * froze, and then uses the offset that the entry's own day and hour imply.
+ */
+export function zoneOf(entry: { loggedAt: string; day: Day; hour: number; timezone: string }) {
+  if (findZone(entry.timezone)) return entry.timezone;
+  const hours =
+    entry.hour - Math.floor((Date.parse(entry.loggedAt) - Date.parse(entry.day)) / HOUR_MS);
+  return `${hours < 0 ? '-' : '+'}${String(Math.abs(hours)).padStart(2, '0')}:00`;
 }
 
 export const timezoneSchema = z

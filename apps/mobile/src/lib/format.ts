@@ -1,3 +1,4 @@
+import { wallClockAt } from '@pouch/shared/days';
 import { formatMoney, type Money } from '@pouch/shared/money';
 import { getCalendars, getLocales } from 'expo-localization';
 
@@ -26,20 +27,19 @@ type Style = keyof typeof styles;
 type Instant = Date | string | number;
 
 // Making a formatter costs far more than using one, above all on Hermes.
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const dateFormats = new Map<Style, Intl.DateTimeFormat>();
 
-function formatInstant(instant: Instant, style: Style, timeZone: string): string {
-  const key = `${style} ${timeZone}`;
+function formatUtc(instant: Instant, style: Style): string {
   const format =
-    dateFormats.get(key) ??
-    new Intl.DateTimeFormat(locale, { ...styles[style], calendar: 'gregory', timeZone });
-  dateFormats.set(key, format);
+    dateFormats.get(style) ??
+    new Intl.DateTimeFormat(locale, { ...styles[style], calendar: 'gregory', timeZone: 'UTC' });
+  dateFormats.set(style, format);
   return format.format(new Date(instant));
 }
 
 /** A calendar day such as `2026-12-28`, as "Mon 28 Dec" by default. */
 export function formatDay(day: string, style: Exclude<Style, 'time' | 'hour'> = 'medium'): string {
-  return formatInstant(`${day}T12:00:00Z`, style, 'UTC');
+  return formatUtc(`${day}T12:00:00Z`, style);
 }
 
 export function formatDayRange(from: string, to: string): string {
@@ -48,17 +48,17 @@ export function formatDayRange(from: string, to: string): string {
 
 /** "14:12" or "2:12 PM", as a clock in that zone showed it. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return formatInstant(instant, 'time', timeZone);
+  return formatUtc(wallClockAt(new Date(instant).getTime(), timeZone), 'time');
 }
 
 /** A clock reading such as `14:12`, in the user's own notation. */
 export function formatClock(reading: string): string {
-  return formatTime(`2001-01-01T${reading}:00Z`, 'UTC');
+  return formatUtc(`2001-01-01T${reading}:00Z`, 'time');
 }
 
 /** "13:00" or "1 PM". */
 export function formatHour(hour: number): string {
-  return formatInstant(Date.UTC(2001, 0, 1, hour), uses24HourClock ? 'time' : 'hour', 'UTC');
+  return formatUtc(Date.UTC(2001, 0, 1, hour), uses24HourClock ? 'time' : 'hour');
 }
 
 /** "1 h 24 min": whole minutes, in the two largest units. */

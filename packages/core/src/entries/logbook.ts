@@ -1,4 +1,4 @@
-import { localTime, toInstant } from '@pouch/shared/days';
+import { localTime, toInstant, zoneOf } from '@pouch/shared/days';
 import { checkChosenTime, REPEAT_TAP_MS } from '@pouch/shared/entries/rules';
 import type { Entry } from '@pouch/shared/entries/schemas';
 import type { Me } from '@pouch/shared/me';
@@ -112,7 +112,7 @@ export function createLogbook({ device, entries, me, clockOffset, ...parts }: Lo
           loggedAt: loggedAt === Date.parse(entry.loggedAt) ? undefined : loggedAt,
           strengthMg,
         };
-        return chosenFields(changed, entry.timezone, device.now());
+        return chosenFields(changed, zoneOf(entry), device.now());
       }),
 
     remove: (id: string) =>

@@ -1,4 +1,4 @@
-import { clockTime } from '@pouch/shared/days';
+import { clockTime, zoneOf } from '@pouch/shared/days';
 import type { Entry } from '@pouch/shared/entries/schemas';
 import type { Product } from '@pouch/shared/products/schemas';
 import Papa from 'papaparse';
@@ -17,7 +17,7 @@ type Cell = (entry: Entry, product?: Product) => string | number | null | undefi
 
 const COLUMNS: Record<string, Cell> = {
   date: (entry) => entry.day,
-  time: (entry) => clockTime(Date.parse(entry.loggedAt), entry.timezone),
+  time: (entry) => clockTime(Date.parse(entry.loggedAt), zoneOf(entry)),
   timezone: (entry) => entry.timezone,
   brand: (_, product) => product?.brand,
   product: (_, product) => product?.name,

@@ -1,4 +1,4 @@
-import { localTime, toInstant } from '@pouch/shared/days';
+import { localTime, toInstant, zoneOf } from '@pouch/shared/days';
 import { BACKDATING_MS, ENTRY_PROBLEMS } from '@pouch/shared/entries/rules';
 import type { Entry } from '@pouch/shared/entries/schemas';
 import { type LocalEntry, revise } from '../entries/local-entry';
@@ -14,7 +14,7 @@ export function withCorrectedTime(entry: LocalEntry, phoneNow: number, clockOffs
   return {
     createdAt: toInstant(createdAt),
     loggedAt: toInstant(loggedAt),
-    ...localTime(loggedAt, entry.timezone),
+    ...localTime(loggedAt, zoneOf(entry)),
   } satisfies Partial<Entry>;
 }
 

@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-import { type Day, DAY_MS, type DayRange, eachDay, MINUTE_MS } from '../days';
+import { type Day, DAY_MS, type DayRange, eachDay, MINUTE_MS, wallClockAt, zoneOf } from '../days';
 import { periodBefore } from './periods';
 import { isTracked, matchingDayOf, type PeriodRecords, type Present } from './records';
 import { amountOf, type Measure, sumUsage, usageLookup, usageOf } from './usage';
@@ -20,7 +19,7 @@ export function ratioOfChange(before: number, after: number): number | null {
 
 /** How much of the day a wall clock shows as gone, to the end of the current minute. */
 function shareOfDay(time: number, timezone: string): number {
-  const minutes = Math.floor(time / MINUTE_MS) + tzOffset(timezone, new Date(time));
+  const minutes = Math.floor(wallClockAt(time, timezone).getTime() / MINUTE_MS);
   return ((minutes % 1440) + 1) * (MINUTE_MS / DAY_MS);
 }
 
@@ -44,7 +43,7 @@ export function changeOf(
   const days = trackedIn(period);
 
   const untilNow = matchingDayPouches.filter(
-    (pouch) => shareOfDay(Date.parse(pouch.loggedAt), pouch.timezone) <= elapsed,
+    (pouch) => shareOfDay(Date.parse(pouch.loggedAt), zoneOf(pouch)) <= elapsed,
   );
   const wholeDays = daysBefore.filter((day) => day !== matchingDay);
   const before = amountOf(sumUsage([...wholeDays.map(usageOn), ...untilNow.map(usageOf)]), measure);

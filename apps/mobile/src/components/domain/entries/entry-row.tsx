@@ -1,4 +1,5 @@
 import type { LocalEntry } from '@pouch/core/entries/local-entry';
+import { zoneOf } from '@pouch/shared/days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
@@ -16,7 +17,7 @@ const SYNC_NOTES = { synced: null, pending: 'pending', failed: 'not synced' };
 export const EntryRow = memo(function EntryRow({ entry }: { entry: LocalEntry }) {
   const account = useAccount();
   const label = entryLabel(useMe(), entry);
-  const time = formatTime(entry.loggedAt, entry.timezone);
+  const time = formatTime(entry.loggedAt, zoneOf(entry));
   const notes = [entry.source === 'widget' && 'widget', SYNC_NOTES[entry.syncState]];
   const note = notes.filter(Boolean).join(' · ');
 

@@ -1,6 +1,6 @@
 import { defaultProductOf, findProduct } from '@pouch/core/entries/frozen-fields';
 import type { LocalEntry } from '@pouch/core/entries/local-entry';
-import { clockTime, type Day, MINUTE_MS, timeOn } from '@pouch/shared/days';
+import { clockTime, type Day, MINUTE_MS, timeOn, zoneOf } from '@pouch/shared/days';
 import type { Product } from '@pouch/shared/products/schemas';
 import { typedStrengthSchema } from '@pouch/shared/products/typed-input';
 import { z } from 'zod';
@@ -32,7 +32,7 @@ export function useEntryForm({ entry, day: givenDay }: EntrySubject, onDone: () 
   const me = useMe();
   const today = useDay();
   const currentZone = useTimezone();
-  const timezone = entry?.timezone ?? currentZone;
+  const timezone = entry ? zoneOf(entry) : currentZone;
   const product: Product | null = entry ? findProduct(me, entry.productId) : defaultProductOf(me);
   const day = entry?.day ?? givenDay ?? today;
   const time = clockTime(entry ? Date.parse(entry.loggedAt) : account.device.now(), timezone);

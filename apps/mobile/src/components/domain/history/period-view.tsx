@@ -1,5 +1,5 @@
 import { periodQuery } from '@pouch/core/history/queries';
-import type { Day } from '@pouch/shared/days';
+import { type Day, zoneOf } from '@pouch/shared/days';
 import { barsOf } from '@pouch/shared/history/bars';
 import { hoursIn, type Period } from '@pouch/shared/history/periods';
 import { summarise } from '@pouch/shared/history/summary';
@@ -49,7 +49,7 @@ export function PeriodView({ active, measure, onMeasure, onOpenDay, ...wanted }:
 
   const summary = summarise(read.data, measure, limitOn, { now, today, timezone });
   const isDay = period.kind === 'day';
-  const hours = isDay ? hoursIn(period.from, pouches[0]?.timezone ?? timezone) : 24;
+  const hours = isDay ? hoursIn(period.from, pouches[0] ? zoneOf(pouches[0]) : timezone) : 24;
 
   return (
     <DayEntries listed={isDay ? { day: period.from, entries: pouches } : undefined}>

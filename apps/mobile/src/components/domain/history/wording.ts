@@ -1,4 +1,4 @@
-import { addDays, type Day } from '@pouch/shared/days';
+import { addDays, type Day, zoneOf } from '@pouch/shared/days';
 import type { UsageBar } from '@pouch/shared/history/bars';
 import type { Change } from '@pouch/shared/history/change';
 import type { Gap } from '@pouch/shared/history/longest-gap';
@@ -69,8 +69,9 @@ export const describeChange = ({ ratio, partial, perDay }: Change, kind: PeriodK
 const unbroken = (text: string) => text.replace(/ /g, '\u00a0');
 
 export function describeGap({ after, until }: Gap, period: Period): string {
-  const moment = ({ day, loggedAt, timezone }: Pouch) => {
-    const time = formatTime(loggedAt, timezone);
+  const moment = (pouch: Pouch) => {
+    const { day } = pouch;
+    const time = formatTime(pouch.loggedAt, zoneOf(pouch));
     if (period.kind === 'day' && day === period.from) return time;
     const withinWeek = period.kind === 'week' && day >= period.from;
     return unbroken(`${formatDay(day, withinWeek ? 'weekdayShort' : 'short')} ${time}`);

@@ -1,5 +1,5 @@
 import type { LocalEntry } from '@pouch/core/entries/local-entry';
-import { localDay } from '@pouch/shared/days';
+import { localDay, zoneOf } from '@pouch/shared/days';
 import { Column } from '~/components/layout/stack';
 import { ListRow } from '~/components/patterns/list-row';
 import { Notice } from '~/components/patterns/notice';
@@ -27,7 +27,7 @@ const formatMoment = (time: number, timezone: string) =>
 function WaitingEntry({ entry }: { entry: LocalEntry }) {
   const { logbook } = useAccount();
   const label = entryLabel(useMe(), entry);
-  const title = formatMoment(Date.parse(entry.loggedAt), entry.timezone);
+  const title = formatMoment(Date.parse(entry.loggedAt), zoneOf(entry));
   if (!entry.failureMessage) {
     return (
       <ListRow title={title} detail={label} value={entry.deletedAt ? 'deletion' : 'pending'} />
