@@ -1,4 +1,6 @@
 import '~/styles/globals.css';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { CrashScreen } from '~/components/domain/session/crash-screen';
 import { SessionGate } from '~/components/domain/session/session-gate';
 import { client } from '~/lib/client';
 import { Providers } from '~/providers';
@@ -10,6 +12,14 @@ export default function RootLayout() {
   return (
     <Providers>
       <SessionGate />
+    </Providers>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <Providers>
+      <CrashScreen retry={retry} />
     </Providers>
   );
 }
