@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { isMissingReference, isOutage } from '../database/failures';
 import { MAX_BODY_BYTES } from './limits';
 import { Refusal } from './refusal';
+import { wantsPage } from './wants-page';
 
 const RETRY_AFTER_SECONDS = 5;
 const UNREADABLE = { code: 'bad_request', message: 'The request could not be read.' };
@@ -43,7 +44,11 @@ function statusOf(error: FastifyError) {
 }
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  if (error instanceof Refusal) return void reply.status(error.status).send(error.problem);
+  if (error instanceof Refusal) {
+    // A person who comes in a browser, as from Google, has no app to read the JSON for them.
+    const answer = wantsPage(request) ? error.problem.message : error.problem;
+    return void reply.status(error.status).send(answer);
+  }
   const status = statusOf(error);
   if (status === 500) request.log.error({ req: request, err: error }, 'request failed');
   if (status === 503) {

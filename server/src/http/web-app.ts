@@ -1,14 +1,12 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { wantsPage } from './wants-page';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Public routes, such as Google's return, are visited by browsers on purpose. */
 const isPageLoad = (request: FastifyRequest) =>
-  request.headers.authorization === undefined &&
-  request.method === 'GET' &&
-  request.headers.accept?.includes('text/html') &&
-  !request.routeOptions.config.public;
+  wantsPage(request) && !request.routeOptions.config.public;
 
 // The page names the hashed files, and is the same size in every release: it is always sent whole.
 const sendPage = (reply: FastifyReply) =>

@@ -88,7 +88,11 @@ describe('the way there and back', () => {
       expect((await visit(altered)).status).toBe(400);
     }
     expect((await visit(callback)).status).toBe(302);
-    expect((await visit(callback)).status).toBe(400);
+    const replayed = await fetch(callback, { headers: { accept: 'text/html' } });
+    expect([replayed.status, await replayed.text()]).toEqual([
+      400,
+      'That Google sign-in has expired. Please try again from the app.',
+    ]);
   });
 
   test("refuses Google's code for one visit when it arrives with another's state", async () => {
