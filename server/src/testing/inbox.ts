@@ -10,11 +10,11 @@ interface Mail {
 }
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startInbox() {
+export async function startInbox(tls?: { cert: Buffer; key: Buffer }) {
   const mails: Mail[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
-    disabledCommands: ['STARTTLS'],
+    ...(tls ?? { disabledCommands: ['STARTTLS'] }),
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
@@ -24,6 +24,8 @@ export async function startInbox() {
       }, done);
     },
   });
+  // A client that refuses the certificate just hangs up.
+  smtp.on('error', () => undefined);
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {

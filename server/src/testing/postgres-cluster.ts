@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { appendFile, copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -11,7 +11,7 @@ export const postgresProgram = async (name: string) =>
   join((await run('pg_config', ['--bindir'])).stdout.trim(), name);
 
 /** A throwaway PostgreSQL on loopback with its default durability, from the one that is installed. */
-export async function startPostgres() {
+export async function startPostgres(tls?: { cert: string; key: string }) {
   const folder = await mkdtemp(join(tmpdir(), 'pouch-postgres-'));
   const port = await freePort();
   // PostgreSQL refuses to run as root.
@@ -27,6 +27,12 @@ export async function startPostgres() {
   const launch = ['-l', join(folder, 'log'), '-o', settings];
 
   await control('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync');
+  if (tls) {
+    await copyFile(tls.cert, join(folder, 'data/server.crt'));
+    await copyFile(tls.key, join(folder, 'data/server.key'));
+    await appendFile(join(folder, 'data/postgresql.conf'), 'ssl = on');
+    if (isRoot) await run('chown', ['-R', 'postgres', folder]);
+  }
   await control('pg_ctl', ...launch, 'start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { connect } from 'node:tls';
+import { connectAs } from '@pouch/server/realtime/test-socket';
 import { createPostgresDatabase } from '@pouch/server/testing/test-database';
 import { startTestServer } from '@pouch/server/testing/test-server';
 import {
@@ -60,6 +61,24 @@ describe.each(['directly', 'through Caddy'])('a public server, reached %s', (way
     for (const secret of [data.token, email, entry.id, 'loggedAt']) {
       expect(relay.recording()).not.toContain(secret);
     }
+  });
+
+  test('keeps the socket encrypted too', async () => {
+    const [user, friend] = [
+      await server.signUp({ premium: true }),
+      await server.signUp({ premium: true, displayName: 'Requester' }),
+    ];
+    const line = await connectAs(address.url, user.token, { ca, family: 4 });
+    const phone = await openTestPhone(address, friend, { fetch: fetchTrusting(ca) });
+    await phone.account.api.PUT('/friends/{handle}/request', {
+      params: { path: { handle: user.handle } },
+    });
+    await expect.poll(line.take, { timeout: 10_000 }).toContainEqual({
+      type: 'friend-request',
+      from: { handle: friend.handle, displayName: 'Requester' },
+    });
+    line.socket.close();
+    expect(relay.recording()).not.toMatch(/Requester|friend-request|websocket/);
   });
 
   test('is refused by a phone that does not trust its certificate', async () => {
