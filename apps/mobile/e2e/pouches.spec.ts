@@ -1,6 +1,6 @@
 import { group } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button } from './support/home';
+import { button, openHome, signUpWithProduct } from './support/home';
 import { signIn, textbox } from './support/sign-in';
 
 test("a product of one's own is added, priced, logged and counted", async ({
@@ -40,4 +40,14 @@ test("a product of one's own is added, priced, logged and counted", async ({
   await button(page, 'My Pouches, 1 product, Mostly <b>Rapé</b>').click();
   await expect(card).toContainText('1 pouch');
   await expect(card).toContainText('Last used today');
+});
+
+test('a product that was never logged can be removed', async ({ page, server }) => {
+  await openHome(page, server, await signUpWithProduct(server));
+  await button(page, /^My Pouches,/).click();
+  await button(page, 'Remove').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Default product: Choose a product')).toBeVisible();
 });

@@ -143,3 +143,18 @@ describe('prices', () => {
     expect((await price(randomUUID())).body.code).toBe('unknown_product');
   });
 });
+
+test('a product leaves My Pouches with its price and as the default, unless it was logged', async () => {
+  const [unused, logged] = (await search('zyn')).products;
+  const other = await server.signUp();
+  await Promise.all([price(unused.id), price(unused.id, {}, other)]);
+  await user.call('PATCH', '/me', { defaultProductId: unused.id });
+  await user.addEntries([{ loggedAt: server.now(), productId: logged.id }]);
+
+  expect((await user.call('DELETE', `/me/products/${logged.id}`)).body.code).toBe('product_logged');
+  expect((await user.call('DELETE', `/me/products/${unused.id}`)).body).toMatchObject({
+    profile: { defaultProductId: null },
+    products: [{ id: logged.id }],
+  });
+  expect((await other.call('GET', '/me')).body.products).toHaveLength(1);
+});

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { readMe } from '../accounts/read-me';
 import type { Feature } from '../context';
 import { readBrands, searchCatalogue } from './queries';
-import { setPrice, suggestProduct } from './write-products';
+import { dropProduct, setPrice, suggestProduct } from './write-products';
 
 const params = z.object({ id: idSchema });
 
@@ -53,6 +53,21 @@ export const productRoutes: Feature = (api, context) => {
       ...(await suggestProduct(context, caller.id, body)),
       me: await readMe(context, caller.id),
     }),
+  );
+
+  api.delete(
+    '/me/products/:id',
+    {
+      schema: {
+        summary: "Take a product that was never logged out of the user's own",
+        params,
+        response: { 200: meSchema },
+      },
+    },
+    async ({ caller, params: { id } }) => {
+      await dropProduct(context, caller.id, id);
+      return readMe(context, caller.id);
+    },
   );
 
   api.put(

@@ -1,8 +1,12 @@
+import { ALL_DAYS } from '@pouch/shared/days';
 import { ENTRY_PROBLEMS } from '@pouch/shared/entries/rules';
 import type { PriceWrite, Suggestion } from '@pouch/shared/products/schemas';
 import { isSameProduct } from '@pouch/shared/products/search';
 import { and, eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import type { Context } from '../context';
+import { loggedBetween } from '../entries/queries';
+import { logEntries } from '../entries/tables';
 import { Refusal } from '../http/refusal';
 import { type Queries, withUserLocked } from '../profile/with-user-locked';
 import { listedFor } from './queries';
@@ -37,6 +41,24 @@ export const setPrice = (
       .update(userProducts)
       .set(price ? { ...price, currency: price.currency ?? user.currency } : NO_PRICE)
       .where(ownRow(userId, productId));
+  });
+
+/** A logged product stays, since its entries are shown by its name. */
+export const dropProduct = (context: Context, userId: string, productId: string) =>
+  withUserLocked(context, userId, async (tx, user) => {
+    const [logged] = await tx
+      .select({ id: logEntries.id })
+      .from(logEntries)
+      .where(and(loggedBetween(userId, ALL_DAYS), eq(logEntries.productId, productId)))
+      .limit(1);
+    if (logged) {
+      const message = 'You have logged this product, so it stays in My Pouches.';
+      throw new Refusal(409, { code: 'product_logged', message });
+    }
+    await tx.delete(userProducts).where(ownRow(userId, productId));
+    if (user.defaultProductId === productId) {
+      await tx.update(users).set({ defaultProductId: null }).where(eq(users.id, userId));
+    }
   });
 
 async function insertSuggestion(tx: Queries, userId: string, suggestion: Suggestion) {

@@ -20,3 +20,6 @@ export async function addProduct({ api, adopt }: Account, body: Suggestion) {
   if (!product) throw new Error('The product was not saved. Try again.');
   return { product, alreadyListed: added.alreadyListed };
 }
+
+export const removeProduct = ({ api, adopt }: Account, id: string) =>
+  adopt(api.DELETE('/me/products/{id}', { params: { path: { id } } }));

@@ -30,6 +30,7 @@ type Props = ProductUsage & {
   isDefault: boolean;
   onEditPrice: () => void;
   onMakeDefault: () => void;
+  onRemove: () => void;
 };
 
 export function OwnProductCard({ product, count, lastUsedOn, isDefault, ...actions }: Props) {
@@ -69,6 +70,9 @@ export function OwnProductCard({ product, count, lastUsedOn, isDefault, ...actio
             label="Make default"
             onPress={actions.onMakeDefault}
           />
+        )}
+        {count === 0 && (
+          <Button variant="quiet" size="small" label="Remove" onPress={actions.onRemove} />
         )}
       </Row>
     </Card>
