@@ -158,3 +158,14 @@ test('a product leaves My Pouches with its price and as the default, unless it w
   });
   expect((await other.call('GET', '/me')).body.products).toHaveLength(1);
 });
+
+test("an operator's change shows in the very next search", async () => {
+  const { db } = server.context;
+  const row = { brand: 'Kept', name: 'One', flavour: 'Mint', strengthMg: 1, status: 'approved' };
+  const [{ id }] = await db.insert(products).values(row).returning();
+  expect(await labels('kept')).toEqual(['Kept One · 1 mg']);
+  await db.update(products).set({ name: 'Two' }).where(eq(products.id, id));
+  expect(await labels('kept')).toEqual(['Kept Two · 1 mg']);
+  await moderate(id, 'rejected');
+  expect(await labels('kept')).toEqual([]);
+});

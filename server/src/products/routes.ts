@@ -11,7 +11,7 @@ import { idSchema } from '@pouch/shared/text';
 import { z } from 'zod';
 import { readMe } from '../accounts/read-me';
 import type { Feature } from '../context';
-import { readBrands, searchCatalogue } from './queries';
+import { readBrands, searchCatalogue } from './catalogue';
 import { dropProduct, setPrice, suggestProduct } from './write-products';
 
 const params = z.object({ id: idSchema });

@@ -9,6 +9,7 @@ import { loggedBetween } from '../entries/queries';
 import { logEntries } from '../entries/tables';
 import { Refusal } from '../http/refusal';
 import { type Queries, withUserLocked } from '../profile/with-user-locked';
+import { readCatalogue, readUnapproved } from './catalogue';
 import { listedFor } from './queries';
 import { products, userProducts } from './tables';
 
@@ -71,11 +72,13 @@ async function insertSuggestion(tx: Queries, userId: string, suggestion: Suggest
 }
 
 /** Adds a pending product, unless the user's catalogue has it already, so a retry is harmless. */
-export const suggestProduct = (context: Context, userId: string, suggestion: Suggestion) =>
-  withUserLocked(context, userId, async (tx) => {
-    const listed = await tx.select().from(products).where(listedFor(userId));
-    const existing = listed.find((product) => isSameProduct(product, suggestion));
-    const unapproved = listed.filter(({ status }) => status !== 'approved');
+export async function suggestProduct(context: Context, userId: string, suggestion: Suggestion) {
+  const approved = await readCatalogue(context);
+  return withUserLocked(context, userId, async (tx) => {
+    const unapproved = await readUnapproved(tx, userId);
+    const existing = [...approved, ...unapproved].find((product) =>
+      isSameProduct(product, suggestion),
+    );
     if (!existing && unapproved.length >= MAX_UNAPPROVED_PRODUCTS) {
       throw new Refusal(409, {
         code: 'too_many_products',
@@ -86,3 +89,4 @@ export const suggestProduct = (context: Context, userId: string, suggestion: Sug
     await keepProduct(tx, userId, id);
     return { productId: id, alreadyListed: existing !== undefined };
   });
+}

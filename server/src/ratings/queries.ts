@@ -4,18 +4,19 @@ import type { Product } from '@pouch/shared/products/schemas';
 import {
   type OwnRating,
   type ProductRatings,
-  type RatedProduct,
   type RatingNote,
   RECENT_NOTES,
 } from '@pouch/shared/ratings/schemas';
-import { and, avg, count, desc, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, notExists } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
 import { areFriends } from '../friends/relations';
 import { Refusal } from '../http/refusal';
-import { listedFor, readOwnProducts, searchCatalogue } from '../products/queries';
+import { searchCatalogue } from '../products/catalogue';
+import { listedFor, readOwnProducts } from '../products/queries';
 import { products } from '../products/tables';
 import type { Caller } from '../sessions/sessions';
+import { readAverages } from './averages';
 import { noteReports, ratings } from './tables';
 
 export const ratingBy = (userId: string, productId: string) =>
@@ -31,22 +32,6 @@ export async function readListedProduct({ db }: Context, userId: string, product
     .where(and(eq(products.id, productId), listedFor(userId)));
   if (!product) throw new Refusal(404, ENTRY_PROBLEMS.unknownProduct);
   return product;
-}
-
-/** Gives a function that adds its average and count to any of these products. */
-async function readAverages({ db }: Context, found: Product[]) {
-  const ids = found.map(({ id }) => id);
-  const rows = await db
-    .select({ id: ratings.productId, average: avg(ratings.stars).mapWith(Number), count: count() })
-    .from(ratings)
-    .innerJoin(users, livingAuthor)
-    .where(inArray(ratings.productId, ids))
-    .groupBy(ratings.productId);
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return (product: Product): RatedProduct => {
-    const { average = null, count = 0 } = byId.get(product.id) ?? {};
-    return { product, average, count };
-  };
 }
 
 /** Before anything is typed, the user's own products come first: those are the ones to rate. */

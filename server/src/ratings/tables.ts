@@ -1,6 +1,7 @@
 import {
   boolean,
   index,
+  integer,
   pgTable,
   primaryKey,
   smallint,
@@ -47,3 +48,12 @@ export const noteReports = pgTable(
     index('reports_by_user').on(table.userId),
   ],
 );
+
+/** Kept by the trigger `count_rating`, so that an average never reads a product's ratings. */
+export const ratingTotals = pgTable('rating_totals', {
+  productId: uuid()
+    .primaryKey()
+    .references(() => products.id, { onDelete: 'cascade' }),
+  count: integer().notNull(),
+  stars: integer().notNull(),
+});

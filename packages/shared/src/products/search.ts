@@ -12,14 +12,25 @@ export const foldText = (text: string) =>
     .replace(/[\u0300-\u036f'’·]/g, '')
     .replaceAll('ø', 'o');
 
+type Searchable = Described & { flavour: string };
+
+/** Folding is most of a search, and each search goes through the same products. */
+const descriptions = new WeakMap<Searchable, string>();
+
+function describe(product: Searchable) {
+  const text = descriptions.get(product) ?? foldText(`${productName(product)} ${product.flavour}`);
+  descriptions.set(product, text);
+  return text;
+}
+
 /** Every word must be in the brand, name or flavour, or be the strength: "zyn mint 6mg". */
-export function matchesSearch(text: string): (product: Described & { flavour: string }) => boolean {
+export function matchesSearch(text: string): (product: Searchable) => boolean {
   const words = foldText(text)
     .replace(/(\d) ?mg?\b/g, '$1')
     .split(/\s+/)
     .map((word) => ({ word, strengthMg: readNumber(word) }));
   return (product) => {
-    const described = foldText(`${productName(product)} ${product.flavour}`);
+    const described = describe(product);
     return words.every(({ word, strengthMg }) =>
       Number.isNaN(strengthMg)
         ? described.includes(word)
