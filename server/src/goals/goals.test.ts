@@ -106,6 +106,15 @@ describe('milestones', () => {
     expect((await read()).milestones).toEqual(milestones);
   });
 
+  test('an edit that reaches far back has its days reviewed again', async () => {
+    for (let offset = -100; offset < 0; offset += 1) await log(offset, offset < -90 ? 2 : 5);
+    await sync();
+    const [goal] = await start(-100, 1);
+    expect(await earned()).toEqual([]);
+    await edit(goal, -100, 2);
+    expect(await earned()).toEqual(['first_day_met', 'streak_3', 'streak_7']);
+  });
+
   test('a streak is found across many reviews', async () => {
     await start(0, 2);
     await log(0, 3);

@@ -1,4 +1,4 @@
-import { type Day, localDay } from '@pouch/shared/days';
+import { addDays, type Day, localDay } from '@pouch/shared/days';
 import { editPlans } from '@pouch/shared/goals/limit';
 import type { Plan } from '@pouch/shared/goals/schemas';
 import { canStartOn, START_DATE_OUT_OF_RANGE } from '@pouch/shared/goals/start-date';
@@ -69,9 +69,13 @@ export const startGoal = (context: Context, userId: string, plan: Plan) =>
 export const editGoal = (context: Context, userId: string, id: string, plan: Plan) =>
   addPlan(context, userId, plan, async (tx, today) => {
     const goal = await findRunning(tx, userId, id);
+    // Days before the edit keep their limits, so their review still holds.
+    const unchangedThrough = addDays(plan.startDate, -1);
+    const isReviewedPast = goal.reviewedThrough !== null && goal.reviewedThrough > unchangedThrough;
+    const reviewedThrough = isReviewedPast ? unchangedThrough : goal.reviewedThrough;
     await tx
       .update(goals)
-      .set({ plans: editPlans(goal.plans, plan, today), reviewedThrough: null })
+      .set({ plans: editPlans(goal.plans, plan, today), reviewedThrough })
       .where(eq(goals.id, id));
   });
 
