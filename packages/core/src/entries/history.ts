@@ -69,10 +69,14 @@ export function createHistory({ query }: Database, account: number) {
       return rows.map(({ day, hours }) => ({ day, hours: JSON.parse(hours) as number[] }));
     },
 
-    async spendByDay(range: DayRange): Promise<(SpendTotal & { day: Day })[]> {
+    /** A row for each currency and each run of days that share `keyLength` characters. */
+    async spendByPeriod(
+      range: DayRange,
+      keyLength: number,
+    ): Promise<(SpendTotal & { day: Day })[]> {
       const rows = await inRange<SpendRow<SpendTotal & { day: Day }>>(
-        `select day, currency, count, cast(micros as text) as micros
-        from daySpend where ${IN_RANGE} order by day`,
+        `select min(day) as day, currency, sum(count) as count, cast(sum(micros) as text) as micros
+         from daySpend where ${IN_RANGE} group by substr(day, 1, ${keyLength}), currency`,
         range,
       );
       return rows.map(withSpend);

@@ -4,6 +4,7 @@ import { type Day, DAY_MS, MINUTE_MS, monthOf } from '@pouch/shared/days';
 import { barsOf } from '@pouch/shared/history/bars';
 import { calendarOf } from '@pouch/shared/history/calendar';
 import { periodAround } from '@pouch/shared/history/periods';
+import { spendOverTime } from '@pouch/shared/history/spend';
 import { summarise } from '@pouch/shared/history/summary';
 import { movingAverageOf, weekdayHoursOf } from '@pouch/shared/history/trend';
 import { toMicros } from '@pouch/shared/money';
@@ -11,7 +12,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openTestPhone } from '../testing/test-phone';
 import { calendarQuery, periodQuery, trendQuery } from './queries';
-import { spendQuery } from './spend-queries';
+import { spendChartQuery, spendQuery } from './spend-queries';
 
 const ZONES = [
   'Europe/Stockholm',
@@ -140,8 +141,42 @@ test('charts, calendar, lists and cost equal a naive count, across zones and clo
     const spend = await queries.fetchQuery(spendQuery(account, 'all', today));
     const cents = naive.reduce((sum, pouch) => sum + (pouch.cents ?? 0), 0);
     expect(toMicros(spend.totals[0]?.amount ?? '0')).toBe(BigInt(cents * 10_000));
+    const { rows, range } = await queries.fetchQuery(spendChartQuery(account, 'all', today));
+    const { unit, bars } = spendOverTime(rows, range, 'USD');
+    const keyOf = (day) => day.slice(0, { day: 10, month: 7, year: 4 }[unit]);
+    for (const bar of bars) {
+      const inBar = naive.filter(({ day }) => day <= today && keyOf(day) === keyOf(bar.start));
+      const paid = inBar.reduce((total, pouch) => total + (pouch.cents ?? 0), 0);
+      expect(toMicros(bar.spend.amount)).toBe(BigInt(paid * 10_000));
+    }
     expect(spend.unpriced).toBe(naive.filter((pouch) => pouch.cents === null).length);
     phone.client.stop();
   });
   await fc.assert(check, { seed: 4, numRuns: 50 });
+});
+
+test('the cost chart of a long history sums each month, in each currency apart', async () => {
+  server.setTime('2026-09-16T12:00Z');
+  const user = await server.signUp();
+  const paid = (day, unitCost, currency = 'USD') => ({
+    loggedAt: `${day}T10:00Z`,
+    unitCost,
+    currency,
+  });
+  await user.addEntries([
+    paid('2026-07-01', '0.3'),
+    paid('2026-07-31', '0.4'),
+    paid('2026-07-31', '5', 'SEK'),
+    paid('2026-09-02', '0.25'),
+  ]);
+  const { account } = await openTestPhone(server, user);
+  const { rows, range } = await account.queries.fetchQuery(
+    spendChartQuery(account, 'all', '2026-09-16'),
+  );
+  const amounts = (currency) =>
+    spendOverTime(rows, range, currency).bars.map(({ spend }) => Number(spend.amount));
+  expect([amounts('USD'), amounts('SEK')]).toEqual([
+    [0.7, 0, 0.25],
+    [5, 0, 0],
+  ]);
 });

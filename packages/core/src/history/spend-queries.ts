@@ -1,5 +1,5 @@
 import { type Day, monthOf, weekEnding } from '@pouch/shared/days';
-import { spendingByProduct, sumSpending } from '@pouch/shared/history/spend';
+import { barKeyLength, spendingByProduct, sumSpending } from '@pouch/shared/history/spend';
 import type { Account } from '../account';
 import { entryQuery } from '../entries/entry-query';
 
@@ -14,12 +14,12 @@ export const spendQuery = (account: Account, span: SpendSpan, today: Day) =>
     return { ...sumSpending(rows), products: spendingByProduct(rows) };
   });
 
-export const dailySpendQuery = (account: Account, span: SpendSpan, today: Day) =>
-  entryQuery(account, ['daily spend', span, today], async (history) => {
+export const spendChartQuery = (account: Account, span: SpendSpan, today: Day) =>
+  entryQuery(account, ['spend chart', span, today], async (history) => {
     let range = RANGES[span](today);
     if (!range) {
       const [firstDay, { from }] = [await history.firstDay(), weekEnding(today)];
       range = { from: firstDay && firstDay < from ? firstDay : from, to: today };
     }
-    return { range, rows: await history.spendByDay(range) };
+    return { range, rows: await history.spendByPeriod(range, barKeyLength(range)) };
   });

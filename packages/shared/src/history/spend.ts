@@ -24,6 +24,7 @@ export function spendingByProduct(rows: readonly (Spending & { productId: string
 }
 
 const MOST_BARS = 31;
+/** How many characters of a day name its day, month or year. */
 const KEY_LENGTHS = { day: 10, month: 7, year: 4 };
 
 export type SpendUnit = keyof typeof KEY_LENGTHS;
@@ -34,6 +35,9 @@ function startsOf(range: DayRange): { unit: SpendUnit; starts: Day[] } {
   if (months.length <= MOST_BARS) return { unit: 'month', starts: months };
   return { unit: 'year', starts: [...new Set(months.map((day) => `${day.slice(0, 4)}-01-01`))] };
 }
+
+/** Days that share this many characters fall in one bar of the range's chart. */
+export const barKeyLength = (range: DayRange) => KEY_LENGTHS[startsOf(range).unit];
 
 /** One currency's spend by day, month or year: the finest that fits on a chart. */
 export function spendOverTime(

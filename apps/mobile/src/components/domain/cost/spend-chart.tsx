@@ -1,4 +1,4 @@
-import { dailySpendQuery, type SpendSpan } from '@pouch/core/history/spend-queries';
+import { spendChartQuery, type SpendSpan } from '@pouch/core/history/spend-queries';
 import type { Day } from '@pouch/shared/days';
 import { spendOverTime, type SpendUnit, sumSpending } from '@pouch/shared/history/spend';
 import { currencyDigits } from '@pouch/shared/money';
@@ -22,7 +22,7 @@ export function SpendChart({ span }: { span: SpendSpan }) {
   const [picked, setPicked] = useState(ownCurrency);
   const [chosenBar, setChosenBar] = useState<string>();
   const read = useQuery({
-    ...dailySpendQuery(useAccount(), span, today),
+    ...spendChartQuery(useAccount(), span, today),
     placeholderData: keepPreviousData,
   });
   if (read.isError) return <ErrorState error={read.error} onRetry={read.refetch} />;
@@ -30,7 +30,9 @@ export function SpendChart({ span }: { span: SpendSpan }) {
 
   const { rows, range } = read.data;
   const currencies = sumSpending(rows).totals.map(({ currency }) => currency);
-  const currency = currencies.includes(picked) ? picked : (currencies[0] ?? ownCurrency);
+  const currency = currencies.includes(picked) ? picked : currencies[0];
+  // With nothing spent there is nothing to draw, and the totals above say so.
+  if (!currency) return null;
   const { unit, bars } = spendOverTime(rows, range, currency);
   const starts = bars.map(({ start }) => start);
   const names = starts.map((start) => nameOf(start, unit));
