@@ -1,5 +1,5 @@
-import { OnboardingScreen } from '~/components/domain/onboarding/onboarding-screen';
+import { CurrentStep } from '~/components/domain/onboarding/current-step';
 
 export default function OnboardingRoute() {
-  return <OnboardingScreen />;
+  return <CurrentStep />;
 }

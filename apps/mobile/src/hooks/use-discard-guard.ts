@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { goBack } from '~/components/layout/screen';
 import { confirm } from '~/components/patterns/confirm';
+import { useCloseGuard } from '~/components/ui/close-guard';
 
 const DISCARD = {
   title: 'Discard your changes?',
@@ -12,13 +13,20 @@ const DISCARD = {
   danger: true,
 };
 
+export const askToDiscard = () => confirm(DISCARD);
+
 /** Asks before a form's screen is left with unsaved input, and leaves it once that is saved. */
 export function useDiscardGuard({ dirty }: { dirty: boolean }, isSaved: boolean) {
   const navigation = useNavigation();
   usePreventRemove(dirty && !isSaved, ({ data }) => {
-    void confirm(DISCARD).then((isSure) => isSure && navigation.dispatch(data.action));
+    void askToDiscard().then((isSure) => isSure && navigation.dispatch(data.action));
   });
   useEffect(() => {
     if (isSaved) goBack();
   }, [isSaved]);
+}
+
+/** Asks before a form's sheet is closed with unsaved input. */
+export function useSheetDiscardGuard({ dirty }: { dirty: boolean }) {
+  useCloseGuard(dirty ? askToDiscard : undefined);
 }

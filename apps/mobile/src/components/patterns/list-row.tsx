@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from '../ui/icon';
 import { Switch } from '../ui/switch';
 import { Text, type Tone } from '../ui/text';
+import { useIsCramped } from '../ui/text-scale';
 import { Touchable } from '../ui/touchable';
 
 const line = 'min-h-[52px] flex-1 flex-row items-center gap-3 py-2.5';
@@ -72,9 +73,10 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
 }
 
 function RowContent({ title, detail, value, icon, leading, tone }: Content) {
+  const isCramped = useIsCramped();
   return (
     <>
-      {icon && <Icon icon={icon} tone={tone} />}
+      {icon && !isCramped && <Icon icon={icon} tone={tone} />}
       {leading}
       <View className="flex-1 gap-0.5">
         <Text tone={tone}>{title}</Text>
@@ -83,8 +85,13 @@ function RowContent({ title, detail, value, icon, leading, tone }: Content) {
             {detail}
           </Text>
         ) : null}
+        {value && isCramped ? (
+          <Text variant="small" tone="secondary">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isCramped ? (
         <Text variant="small" tone="secondary" align="right" className="max-w-[50%]">
           {value}
         </Text>

@@ -1,29 +1,31 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { useOnline } from '~/hooks/use-online';
 import { ErrorState } from './error-state';
 import { LoadingState } from './loading-state';
 import { Notice } from './notice';
-import { useOnline } from '~/hooks/use-online';
+import { OfflineNotice } from './offline-notice';
 
-type Props<Data> = { query: UseQueryResult<Data>; children: (data: Data) => ReactNode };
+const LAST_LOADED = 'Showing what was last loaded';
 
-/** Shows what a query last gave, and says so when the server no longer answers. */
+type Props<Data> = {
+  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+};
+
+/** Shows what a query last gave, and says so when the server cannot be asked or does not answer. */
 export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  const isOnline = useOnline();
   if (data === undefined) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   }
   return (
     <>
-      {error && <NoAnswerNotice />}
+      <OfflineNotice detail={LAST_LOADED} />
+      {isOnline && error && (
+        <Notice icon={CloudOff} tone="warning" message={`No answer · ${LAST_LOADED}`} />
+      )}
       {children(data)}
     </>
   );
-}
-
-/** For a phone that has a network. Without one, OfflineNotice speaks. */
-export function NoAnswerNotice() {
-  return useOnline() ? (
-    <Notice icon={CloudOff} tone="warning" message="No answer · Showing what was last loaded" />
-  ) : null;
 }

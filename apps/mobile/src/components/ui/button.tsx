@@ -39,8 +39,6 @@ type Props = Omit<PressableProps, 'children' | 'className' | 'style' | 'onPress'
   size?: keyof typeof labelVariants;
   icon?: Glyph;
   busy?: boolean;
-  /** Shares a row's width equally with its neighbours. */
-  grow?: boolean;
 };
 
 export function Button({
@@ -51,7 +49,6 @@ export function Button({
   icon,
   busy = false,
   disabled,
-  grow,
   ...props
 }: Props) {
   const scale = useSharedValue(1);
@@ -60,7 +57,7 @@ export function Button({
 
   return (
     // Reanimated skips the animation when the system asks for reduced motion.
-    <Animated.View style={[grow && { flex: 1 }, pressStyle]}>
+    <Animated.View style={pressStyle}>
       <Pressable
         role="button"
         aria-label={label}

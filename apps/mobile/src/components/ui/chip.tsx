@@ -21,15 +21,20 @@ export function Chip({ label, onPress, selected, icon, 'aria-label': name }: Pro
       aria-checked={selected}
       aria-label={name}
       onPress={() => onPress()}
-      className="max-w-full shrink justify-center"
+      className="max-w-full shrink justify-center py-1"
     >
       <View
         className={cx(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 py-1',
           selected ? 'border-muted bg-edge' : 'border-edge',
         )}
       >
-        <Text variant="small" weight="medium" tone={tone} numberOfLines={1}>
+        <Text
+          variant="small"
+          weight="medium"
+          tone={tone}
+          numberOfLines={selected === undefined ? 1 : undefined}
+        >
           {label}
         </Text>
         {icon && <Icon icon={icon} size={14} />}

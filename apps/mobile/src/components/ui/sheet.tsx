@@ -6,10 +6,11 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useId, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type CloseGuard, CloseGuardContext } from './close-guard';
 import { IconButton } from './icon-button';
 import { onBack } from './on-back';
 import { outOfReach, useIsTopSheet, useOpenSheet } from './sheet-host';
@@ -34,6 +35,8 @@ function OpenSheet({ title, onClose, tall, children }: Props) {
   const id = useId();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const [{ mayClose }, setGuard] = useState<CloseGuard>({});
+  const askToClose = mayClose && (() => void mayClose().then((isSure) => isSure && onClose()));
   useOpenSheet(id);
 
   useEffect(() => {
@@ -59,13 +62,16 @@ function OpenSheet({ title, onClose, tall, children }: Props) {
       accessibilityRole={null}
       accessibilityLabel={null}
       containerComponent={Container}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!askToClose}
+      backdropComponent={
+        askToClose ? (props) => <Backdrop {...props} onPress={askToClose} /> : Backdrop
+      }
       backgroundComponent={Background}
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetBody id={id} title={title} onClose={onClose}>
-          {children}
+        <SheetBody id={id} title={title} onClose={askToClose ?? onClose}>
+          <CloseGuardContext value={setGuard}>{children}</CloseGuardContext>
         </SheetBody>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -108,10 +114,12 @@ function Container({ children }: PropsWithChildren) {
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+/** A press closes the sheet, unless `onPress` takes it. */
+function Backdrop(props: BottomSheetBackdropProps & { onPress?: () => void }) {
   return (
     <BottomSheetBackdrop
       {...props}
+      pressBehavior={props.onPress ? 0 : 'close'}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.7}

@@ -51,7 +51,12 @@ const usualWeight: Record<Variant, Variants['weight']> = {
 };
 
 // Type that is already large grows less, as it does in the system's own text styles.
-const largestScale: Partial<Record<Variant, number>> = { display: 1.2, title: 1.5 };
+const largestScale: Partial<Record<Variant, number>> = {
+  display: 1.2,
+  title: 1.5,
+  heading: 1.6,
+  subheading: 1.75,
+};
 
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -69,7 +74,12 @@ export function Text({
 }: Props) {
   return (
     <NativeText
-      className={cx(text({ variant, weight, tone, align }), grow ? 'flex-1' : 'shrink', className)}
+      className={cx(
+        text({ variant, weight, tone, align }),
+        grow ? 'flex-1' : 'shrink',
+        'web:min-w-0',
+        className,
+      )}
       style={[tabularFigures, style]}
       maxFontSizeMultiplier={largestScale[variant]}
       {...props}

@@ -21,10 +21,10 @@ type Props = { message: string; action?: Action; failed?: boolean };
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const hasOpenSheet = useHasOpenSheet();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   // An open sheet's controls are at the bottom, so a toast moves up out of their way.
   const offset = hasOpenSheet
-    ? height - insets.top - toastClearance
+    ? height - insets.top - toastClearance * fontScale
     : insets.bottom + footerClearance;
   return (
     <Toaster

@@ -1,13 +1,13 @@
 import type { ComponentProps } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Text } from '~/components/ui/text';
+import { useTextScale } from '~/components/ui/text-scale';
 
 /** Labels grow only as far as they fit. The readout and the figures beside them grow in full. */
 const largestScale = 1.3;
 const characterWidth = 7.2;
 
 export function useAxisScale() {
-  const scale = Math.min(largestScale, useWindowDimensions().fontScale);
+  const scale = useTextScale(largestScale);
   return {
     lineHeight: 16 * scale,
     widthOf: (labels: string[]) =>

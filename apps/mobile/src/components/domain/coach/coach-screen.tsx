@@ -9,7 +9,6 @@ import { Column } from '~/components/layout/stack';
 import { BlankState } from '~/components/patterns/blank-state';
 import { Loaded } from '~/components/patterns/loaded';
 import { Notice } from '~/components/patterns/notice';
-import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { Button } from '~/components/ui/button';
 import { ProgressBar } from '~/components/ui/progress-bar';
 import { Text } from '~/components/ui/text';
@@ -28,7 +27,6 @@ export function CoachScreen() {
   return (
     <Screen title="Coach" gap={12} footer={canRefresh && <RefreshButton coach={coach} />}>
       <PremiumGate>
-        <OfflineNotice />
         <Loaded query={query}>
           {({ daysMissing, insights }) =>
             daysMissing > 0 ? (

@@ -6,6 +6,7 @@ import { SubmitButton } from '~/components/patterns/submit-button';
 import { DateField, TimeField } from '~/components/ui/date-time-fields';
 import { Field } from '~/components/ui/field';
 import { useDay } from '~/hooks/use-account';
+import { useSheetDiscardGuard } from '~/hooks/use-discard-guard';
 import { ProductField } from './product-field';
 import { type EntrySubject, strengthText, useEntryForm } from './use-entry-form';
 
@@ -19,6 +20,7 @@ const QUICK_TIMES = [
 
 export function EntryForm({ subject, onDone }: { subject: EntrySubject; onDone: () => void }) {
   const form = useEntryForm(subject, onDone);
+  useSheetDiscardGuard(form);
   const today = useDay();
   const { values, setValue, errorOf } = form;
   const earliest = earliestDayToAdd(today);

@@ -1,8 +1,8 @@
 import type { LeaderboardPeriod } from '@pouch/shared/leaderboard/schemas';
 import { useState } from 'react';
 import { Page } from '~/components/layout/page';
-import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { SegmentedControl } from '~/components/patterns/segmented-control';
+import { usePremium } from '~/hooks/use-premium';
 import { PremiumGate } from '../subscription/premium-gate';
 import { LeaderboardView } from './leaderboard-view';
 import { PeopleView } from './people-view';
@@ -18,7 +18,7 @@ const tabs: { value: Tab; label: string }[] = [
 export function FriendsPage({ active }: { active: boolean }) {
   const [tab, setTab] = useState<Tab>('people');
   return (
-    <Page>
+    <Page scroll={!usePremium()} gap={0}>
       <PremiumGate>
         <SegmentedControl
           label="Friends and leaderboards"
@@ -26,7 +26,7 @@ export function FriendsPage({ active }: { active: boolean }) {
           value={tab}
           onChange={setTab}
         />
-        <OfflineNotice />
+
         {tab === 'people' ? (
           <PeopleView active={active} />
         ) : (

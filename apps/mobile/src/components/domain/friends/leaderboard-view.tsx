@@ -2,11 +2,10 @@ import { leaderboardsQuery } from '@pouch/core/friends/queries';
 import type { LeaderboardPeriod, LeaderboardRow } from '@pouch/shared/leaderboard/schemas';
 import { useQuery } from '@tanstack/react-query';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { Section } from '~/components/layout/section';
 import { BlankState } from '~/components/patterns/blank-state';
+import { GroupedList } from '~/components/patterns/grouped-list';
 import { ListRow } from '~/components/patterns/list-row';
 import { Loaded } from '~/components/patterns/loaded';
-import { RowGroup } from '~/components/patterns/row-group';
 import { Avatar } from '~/components/ui/avatar';
 import { Text } from '~/components/ui/text';
 import { useAccount, useMe } from '~/hooks/use-account';
@@ -22,28 +21,29 @@ export function LeaderboardView({ active, period, onFindFriends }: Props) {
   const query = useQuery({ ...leaderboardsQuery(useAccount()), enabled: active });
   const { profile } = useMe();
   const ownPrivacy = profile?.showOnLeaderboard ? '' : ' Only you can see your row.';
+  const rows = query.data?.[period];
+
   return (
-    <Loaded query={query}>
-      {({ [period]: rows }) => (
-        <>
-          <Section label={titles[period]} note={HOW_RANKED + ownPrivacy}>
-            <RowGroup>
-              {rows.map((row) => (
-                <StandingRow key={row.handle} row={row} />
-              ))}
-            </RowGroup>
-          </Section>
-          {rows.every(({ isYou }) => isYou) && (
-            <BlankState
-              icon={Trophy}
-              title="Only you so far"
-              line="Friends are listed here once they choose to appear on leaderboards."
-              action={{ label: 'Find friends', onPress: onFindFriends }}
-            />
-          )}
-        </>
-      )}
-    </Loaded>
+    <GroupedList
+      header={<Loaded query={query}>{() => null}</Loaded>}
+      groups={[
+        {
+          label: titles[period],
+          note: HOW_RANKED + ownPrivacy,
+          rows: rows?.map((row) => <StandingRow key={row.handle} row={row} />) ?? [],
+        },
+      ]}
+      footer={
+        rows?.every(({ isYou }) => isYou) && (
+          <BlankState
+            icon={Trophy}
+            title="Only you so far"
+            line="Friends are listed here once they choose to appear on leaderboards."
+            action={{ label: 'Find friends', onPress: onFindFriends }}
+          />
+        )
+      }
+    />
   );
 }
 

@@ -1,7 +1,8 @@
 import type { Friend, Person } from '@pouch/shared/friends/schemas';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
-import { Row } from '~/components/layout/stack';
+import { Grid } from '~/components/layout/grid';
+import { Column } from '~/components/layout/stack';
 import { ListRow } from '~/components/patterns/list-row';
 import { Avatar } from '~/components/ui/avatar';
 import { Button } from '~/components/ui/button';
@@ -19,13 +20,22 @@ const contentOf = ({ displayName, handle }: Person) => ({
 
 type PersonRowProps = Props & { value?: string; tie?: Tie; children?: ReactNode };
 
-/** Opens the person's sheet. Its children are buttons, set beneath it so that a name has room. */
+/** Buttons go beneath a row, so that the name has room. */
+function Actions({ children }: { children: ReactNode }) {
+  return (
+    <Column className="pb-3">
+      <Grid narrowest={100}>{children}</Grid>
+    </Column>
+  );
+}
+
+/** Opens the person's sheet. Its children are buttons. */
 function PersonRow({ person, value, tie, children }: PersonRowProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
       <ListRow {...contentOf(person)} value={value} onPress={() => setOpen(true)} />
-      {children ? <Row className="pb-3">{children}</Row> : null}
+      {children ? <Actions>{children}</Actions> : null}
       <PersonSheet open={open} person={person} tie={tie} onClose={() => setOpen(false)} />
     </>
   );
@@ -49,15 +59,8 @@ export function IncomingRow({ person }: Props) {
   const name = person.displayName;
   return (
     <PersonRow person={person}>
+      <Button size="small" label="Accept" aria-label={`Accept ${name}`} {...action('accept')} />
       <Button
-        grow
-        size="small"
-        label="Accept"
-        aria-label={`Accept ${name}`}
-        {...action('accept')}
-      />
-      <Button
-        grow
         size="small"
         variant="outline"
         label="Decline"
@@ -72,7 +75,7 @@ export function StrangerRow({ person }: Props) {
   const action = useFriendAction(person);
   return (
     <PersonRow person={person}>
-      <Button grow size="small" icon={UserPlus} label="Send request" {...action('request')} />
+      <Button size="small" icon={UserPlus} label="Send request" {...action('request')} />
     </PersonRow>
   );
 }
@@ -80,9 +83,9 @@ export function StrangerRow({ person }: Props) {
 export function BlockedRow({ person }: Props) {
   const action = useFriendAction(person);
   return (
-    <ListRow
-      {...contentOf(person)}
-      trailing={
+    <>
+      <ListRow {...contentOf(person)} />
+      <Actions>
         <Button
           size="small"
           variant="outline"
@@ -90,7 +93,7 @@ export function BlockedRow({ person }: Props) {
           aria-label={`Unblock ${person.displayName}`}
           {...action('unblock')}
         />
-      }
-    />
+      </Actions>
+    </>
   );
 }

@@ -11,7 +11,7 @@ export function TodaysLimit({ limit }: { limit: number }) {
   const standing = `${count} logged · ${isMet ? `${limit - count} left` : `${count - limit} over`}`;
   return (
     <Column gap={8} accessible role="group" aria-label={`Today's limit, ${limit}, ${standing}`}>
-      <Row justify="between">
+      <Row justify="between" wrap>
         <Text variant="label">Today's limit</Text>
         {isMet ? (
           <Badge label="Within the limit" tone="good" icon={Check} />

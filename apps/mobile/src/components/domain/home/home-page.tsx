@@ -21,7 +21,7 @@ export const HomePage = memo(function HomePage() {
     <Page gap={12} footer={<LogControls />}>
       <Column gap={0}>
         <Row justify="between" className="-mb-2">
-          <Text role="heading" variant="label">
+          <Text role="heading" variant="label" className="shrink-0">
             Today
           </Text>
           <SyncBadge />

@@ -1,10 +1,11 @@
 import { cx } from 'class-variance-authority';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from '~/components/ui/avatar';
 import { IconButton } from '~/components/ui/icon-button';
 import { Text } from '~/components/ui/text';
+import { useTextScale } from '~/components/ui/text-scale';
 import { Touchable } from '~/components/ui/touchable';
 
 type Props = {
@@ -14,7 +15,16 @@ type Props = {
   onSelect: (index: number) => void;
 };
 
+/** At the usual text size: the three titles, and everything else in the header. */
+const titlesWidth = 140;
+const otherWidth = 182;
+
+/** The pills stay on one line, so their text grows only as far as the screen allows. */
+const usePillScale = () =>
+  useTextScale(Math.max(1, (useWindowDimensions().width - otherWidth) / titlesWidth));
+
 export function MainHeader({ userName, titles, index, onSelect }: Props) {
+  const textScale = usePillScale();
   return (
     <View className="min-h-14 flex-row items-center pl-4 pr-3">
       <Touchable
@@ -27,7 +37,8 @@ export function MainHeader({ userName, titles, index, onSelect }: Props) {
       <View
         role="tablist"
         aria-label="Pages"
-        className="mx-auto max-w-60 flex-1 flex-row flex-wrap gap-x-1.5"
+        className="mx-auto flex-1 flex-row gap-x-1.5"
+        style={{ maxWidth: 240 * textScale }}
       >
         {titles.map((title, position) => (
           <Pill
@@ -52,9 +63,12 @@ function Pill({
   selected: boolean;
   onPress: () => void;
 }) {
+  const textScale = usePillScale();
   return (
     <Touchable
       role="tab"
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       aria-selected={selected}
       onPress={onPress}
       className="grow justify-center"
@@ -69,7 +83,7 @@ function Pill({
           variant="small"
           weight={selected ? 'semibold' : 'medium'}
           tone={selected ? 'page' : 'secondary'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={Math.max(1, textScale)}
         >
           {title}
         </Text>

@@ -1,4 +1,4 @@
-import { Row } from '~/components/layout/stack';
+import { Grid } from '~/components/layout/grid';
 import { FormError } from '~/components/patterns/form';
 import { Button } from '~/components/ui/button';
 import { GoalFields, useGoalForm } from '../goals/goal-form';
@@ -9,15 +9,16 @@ export function GoalStep({ onDone }: { onDone: () => void }) {
   return (
     <StepScreen
       step="goal"
+      dirty={form.dirty}
       title="Want a daily limit?"
       line="Start near what you use today. Not sure? Log for a few days first."
       footer={
         <>
           <FormError form={form} />
-          <Row align="stretch">
-            <Button grow variant="outline" label="Skip for now" onPress={onDone} />
-            <Button grow label="Set goal" busy={form.busy} onPress={form.submit} />
-          </Row>
+          <Grid>
+            <Button variant="outline" label="Skip for now" onPress={onDone} />
+            <Button label="Set goal" busy={form.busy} onPress={form.submit} />
+          </Grid>
         </>
       }
     >

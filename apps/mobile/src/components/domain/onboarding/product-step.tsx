@@ -43,6 +43,8 @@ function PriceStep({ product, onChange }: { product: Product; onChange: () => vo
   return (
     <StepScreen
       step="product"
+      dirty={form.dirty}
+      onPrevious={onChange}
       title="What does a can cost?"
       line="With a price, you also see what you spend."
       footer={<SubmitButton form={form} label="Continue" />}

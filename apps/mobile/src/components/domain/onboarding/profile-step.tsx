@@ -33,12 +33,12 @@ export function ProfileStep() {
       footer={<SubmitButton form={form} label="Continue" />}
     >
       <IdentityFields form={form} />
-      <Row>
-        <Text variant="small" tone="muted" grow>
+      <Row justify="between" wrap>
+        <Text variant="small" tone="muted">
           Signed in as {email}
         </Text>
         <Button
-          variant="quiet"
+          variant="outline"
           size="small"
           label="Sign out"
           onPress={() =>

@@ -8,6 +8,7 @@ import { SubmitButton } from '~/components/patterns/submit-button';
 import { Text } from '~/components/ui/text';
 import { showToast } from '~/components/ui/toast';
 import { useAccount } from '~/hooks/use-account';
+import { useSheetDiscardGuard } from '~/hooks/use-discard-guard';
 import { useForm } from '~/hooks/use-form';
 
 const schema = suggestionSchema.extend({ strengthMg: typedStrengthSchema });
@@ -55,5 +56,7 @@ export function AddProductFields({ form }: { form: ReturnType<typeof useAddProdu
 }
 
 export function AddProductForm({ onAdded }: { onAdded: (product: Product) => void }) {
-  return <AddProductFields form={useAddProductForm(onAdded)} />;
+  const form = useAddProductForm(onAdded);
+  useSheetDiscardGuard(form);
+  return <AddProductFields form={form} />;
 }

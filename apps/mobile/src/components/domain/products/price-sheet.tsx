@@ -5,6 +5,7 @@ import { SubmitButton } from '~/components/patterns/submit-button';
 import { Sheet } from '~/components/ui/sheet';
 import { Text } from '~/components/ui/text';
 import { useAccount } from '~/hooks/use-account';
+import { useSheetDiscardGuard } from '~/hooks/use-discard-guard';
 import { PriceFields, usePriceForm } from './price-form';
 
 type Props = { product: Product | null; onClose: () => void };
@@ -25,6 +26,7 @@ function PriceEditor({ product, onSaved }: { product: Product; onSaved: () => vo
     await savePrice(account, product.id, price);
     onSaved();
   });
+  useSheetDiscardGuard(form);
   return (
     <>
       <Text variant="small" tone="secondary">

@@ -7,13 +7,12 @@ import { Screen } from '~/components/layout/screen';
 import { Column, Row } from '~/components/layout/stack';
 import { Loaded } from '~/components/patterns/loaded';
 import { Notice } from '~/components/patterns/notice';
-import { OfflineNotice } from '~/components/patterns/offline-notice';
 import { Text } from '~/components/ui/text';
 import { useAccount } from '~/hooks/use-account';
 import { usePremium } from '~/hooks/use-premium';
 import { formatCount, formatMg, formatNumber } from '~/lib/format';
 import { PremiumGate } from '../subscription/premium-gate';
-import { NoteList } from './note-list';
+import { RecentNotes } from './recent-notes';
 import { RatingForm } from './rating-form';
 import { Stars } from './stars';
 
@@ -30,7 +29,6 @@ export function ProductRatingsScreen({ productId }: { productId: string }) {
   return (
     <Screen title="Ratings" gap={20}>
       <PremiumGate>
-        <OfflineNotice />
         <Loaded query={query}>{(page) => <ProductPage {...page} />}</Loaded>
       </PremiumGate>
     </Screen>
@@ -46,7 +44,7 @@ function ProductPage({ own, notes, ...rated }: ProductRatings) {
         <>
           {/* The form starts again from each rating that is saved. */}
           <RatingForm key={`${own?.stars} ${own?.note}`} productId={productId} own={own} />
-          <NoteList productId={productId} notes={notes} />
+          <RecentNotes productId={productId} notes={notes} />
         </>
       ) : (
         <Notice icon={Hourglass} message={WHY_UNRATABLE[status]} />

@@ -10,11 +10,8 @@ import { useState } from 'react';
 import { Screen } from '~/components/layout/screen';
 import { Section } from '~/components/layout/section';
 import { BlankState } from '~/components/patterns/blank-state';
-import { ErrorState } from '~/components/patterns/error-state';
 import { ListRow } from '~/components/patterns/list-row';
-import { NoAnswerNotice } from '~/components/patterns/loaded';
-import { LoadingState } from '~/components/patterns/loading-state';
-import { OfflineNotice } from '~/components/patterns/offline-notice';
+import { Loaded } from '~/components/patterns/loaded';
 import { RowGroup } from '~/components/patterns/row-group';
 import { SearchField } from '~/components/patterns/search-field';
 import { IconButton } from '~/components/ui/icon-button';
@@ -32,7 +29,6 @@ export function RatingsScreen() {
   return (
     <Screen title="Ratings" action={usePremium() && add}>
       <PremiumGate>
-        <OfflineNotice />
         <SearchField
           label="Brand, flavour or strength"
           value={text}
@@ -50,30 +46,31 @@ function Matches({ text }: { text: string }) {
   const { data, error, refetch } = useQuery(
     ratingSearchQuery(account, text, useMe().products.length),
   );
-  const found = data?.products ?? (error && searchCachedRatings(account, text));
-  if (!found) return <LoadingState />;
-  if (error && found.length === 0) return <ErrorState error={error} onRetry={refetch} />;
+  const kept = error && !data ? searchCachedRatings(account, text) : [];
+  const found = kept.length > 0 ? kept : data?.products;
   const more = data?.more ? 'There are more. Search to find yours.' : undefined;
+
   return (
-    <>
-      {error && <NoAnswerNotice />}
-      {found.length === 0 ? (
-        <BlankState
-          icon={SearchX}
-          title="Nothing matches"
-          line="Try fewer words, or suggest the product."
-          action={{ label: 'Suggest it', onPress: addProduct }}
-        />
-      ) : (
-        <Section label="Products" note={more}>
-          <RowGroup>
-            {found.map((rated) => (
-              <ProductRow key={rated.product.id} {...rated} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-    </>
+    <Loaded query={{ data: found, error, refetch }}>
+      {(products) =>
+        products.length === 0 ? (
+          <BlankState
+            icon={SearchX}
+            title="Nothing matches"
+            line="Try fewer words, or suggest the product."
+            action={{ label: 'Suggest it', onPress: addProduct }}
+          />
+        ) : (
+          <Section label="Products" note={more}>
+            <RowGroup>
+              {products.map((rated) => (
+                <ProductRow key={rated.product.id} {...rated} />
+              ))}
+            </RowGroup>
+          </Section>
+        )
+      }
+    </Loaded>
   );
 }
 

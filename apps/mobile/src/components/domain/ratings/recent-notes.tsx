@@ -22,7 +22,7 @@ const REPORT = {
   confirmLabel: 'Report',
 };
 
-export function NoteList({ productId, notes }: { productId: string; notes: RatingNote[] }) {
+export function RecentNotes({ productId, notes }: { productId: string; notes: RatingNote[] }) {
   const { mutate: report } = useMutation({
     mutationFn: ratingActions(useAccount(), productId).report,
     onSuccess: () => showToast('Note reported'),

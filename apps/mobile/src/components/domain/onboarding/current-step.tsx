@@ -7,7 +7,7 @@ import { GoalStep } from './goal-step';
 import { ProductStep } from './product-step';
 import { ProfileStep } from './profile-step';
 
-export function OnboardingScreen() {
+export function CurrentStep() {
   const account = useAccount();
   const { entitlement } = useMe();
   const step = useOnboardingStep(account);
