@@ -1,5 +1,13 @@
+import { radio } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button, logPouch, openHome, signUpWithProduct, todayCount } from './support/home';
+import {
+  button,
+  entriesOnServer,
+  logPouch,
+  openHome,
+  signUpWithProduct,
+  todayCount,
+} from './support/home';
 import { pixelsDown } from './support/pixels';
 import { textbox } from './support/sign-in';
 
@@ -146,6 +154,66 @@ test('acceptance 5: deleting from a calendar day lowers its count and the spend'
   await expect(button(page, 'Cost, $0.60, Last 7 days')).toBeVisible();
 });
 
+test('an entry edited from the calendar moves to its new day, and asks before an edit is dropped', async ({
+  page,
+  server,
+}) => {
+  await stopClocks(page, server);
+  const user = await signUpWithProduct(server);
+  await user.addEntries(onDay('2026-09-14', 2, { productId: user.product.id, strengthMg: 6 }));
+  await openHome(page, server, user);
+  await tab(page, 'History').click();
+  await tab(page, 'Calendar').click();
+  await button(page, /September 14.*2 pouches/).click();
+  await button(page, /^Edit the entry at 8:30/).click();
+  await textbox(page, 'Strength').fill('4,5');
+  await page.getByLabel('Day', { exact: true }).fill('2026-09-12');
+
+  for (const close of [
+    () => button(page, 'Close').click(),
+    () => page.keyboard.press('Escape'),
+    () => page.touchscreen.tap(200, 100),
+  ]) {
+    await close();
+    await button(page, 'Keep editing').click();
+    await expect(page.getByText('Discard your changes?')).toBeHidden();
+    await expect(textbox(page, 'Strength')).toHaveValue('4,5');
+  }
+  await button(page, 'Save entry').click();
+  await expect(button(page, /September 14.*1 pouch/)).toBeVisible();
+  await button(page, /September 12.*1 pouch/).click();
+  await expect(page.getByText('ZYN Cool Mint · 4.5 mg')).toBeVisible();
+  await expect
+    .poll(() => entriesOnServer(user))
+    .toMatchObject([{ loggedAt: '2026-09-12T08:30:00.000Z', strengthMg: 4.5 }, { strengthMg: 6 }]);
+
+  await button(page, /^Edit the entry at 8:30/).click();
+  await textbox(page, 'Strength').fill('9');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('ZYN Cool Mint · 4.5 mg')).toBeVisible();
+});
+
+test('an entry in a zone that this phone does not know shows at its own time', async ({
+  page,
+  server,
+}) => {
+  await stopClocks(page, server);
+  const user = await server.signUp();
+  await user.addEntries([{ loggedAt: '2026-09-16T15:10Z', timezone: 'America/Santiago' }]);
+  await server.context.db.execute(
+    `update log_entries set timezone = 'America/Not_Yet' where user_id = '${user.id}'`,
+  );
+  await openHome(page, server, user);
+  await button(page, /^Edit the entry at 12:10/).click();
+  await page.getByLabel('Time', { exact: true }).fill('11:40');
+  await button(page, 'Save entry').click();
+  await tab(page, 'History').click();
+  await tab(page, 'Day').click();
+  await expect(button(page, /^Edit the entry at 11:40/)).toBeVisible();
+});
+
 // On the real clock: the zoned dates of date-fns extend Date, which Playwright's clock replaces.
 test('a chart that could not load says so and recovers, here on a day of 25 hours and one of 200 pouches', async ({
   page,
@@ -164,7 +232,8 @@ test('a chart that could not load says so and recovers, here on a day of 25 hour
 
   await tab(page, 'Calendar').click();
   await button(page, /choose a month/).click();
-  await page.getByRole('radiogroup', { name: '2026' }).getByRole('radio', { name: 'Apr' }).click();
+  await radio(page, '2026').click();
+  await radio(page, 'Apr').click();
   await button(page, /April 4.*2 pouches/).click();
   await tab(page, 'Day').click();
   await expect(page.getByText('so it has 25 hours')).toBeVisible();

@@ -59,6 +59,9 @@ test.describe('on a Swedish phone', () => {
     await button(page, 'Continue').click();
     await expect(page.getByText(/“\$” is not SEK/)).toBeVisible();
     await expect(page.getByText(/whole number from 1 to 50/)).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
+    await expect(textbox(page, 'Price per can')).toHaveValue('$6');
     await textbox(page, 'Price per can').fill('49,50 kr');
     await textbox(page, 'Pouches per can').fill('20');
     await button(page, 'Continue').click();
