@@ -108,3 +108,19 @@ describe('with a week logged', () => {
     expect(statuses).toEqual([200, 200, 200, 429, 429, 429]);
   });
 });
+
+test("insights that were made before the account's first sync are made again after it", async () => {
+  const newcomer = await server.signUp({ premium: true });
+  const daysAgo = (count) => server.now() - count * 86_400_000;
+  await newcomer.addEntries(
+    Array.from({ length: 10 }, (_, count) => ({ loggedAt: daysAgo(count) })),
+  );
+  await newcomer.call('POST', '/goals', {
+    target: 5,
+    startDate: new Date(daysAgo(9)).toISOString().slice(0, 10),
+  });
+  const milestone = async () => (await newcomer.call('GET', '/coach')).body.insights.at(-1).title;
+  expect(await milestone()).toBe('No milestone yet');
+  await newcomer.call('GET', '/log-entries/changes');
+  expect(await milestone()).toBe('Reached: 7 days in a row');
+});

@@ -5,7 +5,7 @@ import {
   DAYS_NEEDED,
   REFRESH_LIMIT_MESSAGE,
 } from '@pouch/shared/coach/schemas';
-import { localDay } from '@pouch/shared/days';
+import { addDays, localDay } from '@pouch/shared/days';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Context } from '../context';
@@ -18,7 +18,9 @@ import { readInsights, readLastRun, replaceInsights } from './store';
 /** The day of the last sync. Entries of later days may wait on a phone, and would read as a fall. */
 async function readSyncedDay({ db, now }: Context, { id, timezone }: Caller) {
   const [user] = await db.select({ at: users.lastSyncedAt }).from(users).where(eq(users.id, id));
-  return localDay(user?.at?.getTime() ?? now(), timezone);
+  const syncedDay = localDay(user?.at?.getTime() ?? now(), timezone);
+  // Before any sync no milestone has been awarded, so the first one must outdate these insights.
+  return { syncedDay, madeFor: user?.at ? syncedDay : addDays(syncedDay, -1) };
 }
 
 /** Insights are made anew on each day's first read, which is free, and on a refresh, which is counted. */
@@ -29,7 +31,7 @@ export async function consultCoach(
 ): Promise<Coach> {
   const userId = caller.id;
   const today = localDay(context.now(), caller.timezone);
-  const [firstDays, madeFor, lastRun] = await Promise.all([
+  const [firstDays, { syncedDay, madeFor }, lastRun] = await Promise.all([
     readFirstDays(context, userId),
     readSyncedDay(context, caller),
     readLastRun(context, userId),
@@ -40,7 +42,7 @@ export async function consultCoach(
 
   if (daysMissing === 0 && (isRefresh || isOutOfDate)) {
     const [usage, goals] = await Promise.all([
-      readUsage(context, userId, firstDay, madeFor),
+      readUsage(context, userId, firstDay, syncedDay),
       readGoals(context, userId),
     ]);
     const run = { userId, today, madeFor, isRefresh };
