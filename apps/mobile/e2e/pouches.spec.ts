@@ -33,6 +33,12 @@ test("a product of one's own is added, priced, logged and counted", async ({
   await textbox(page, 'Price per can').fill('4,6');
   await button(page, 'Save price').click();
   await expect(card).toContainText('$4.60 per can of 20');
+  await expect(page.locator('[role=dialog]')).toHaveCount(0);
+  await button(page, 'Edit price').click();
+  await textbox(page, 'Price per can').fill('7');
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await expect(card).toContainText('$4.60 per can of 20');
 
   await context.setOffline(true);
   await button(page, 'Back').click();

@@ -1,16 +1,21 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
+import { createStore } from 'zustand';
 
-/** While `mayClose` is set, a sheet closes only once that has said yes. */
-export type CloseGuard = { mayClose?: () => Promise<boolean> };
+type MayClose = () => Promise<boolean>;
 
-export const CloseGuardContext = createContext<(guard: CloseGuard) => void>(() => {});
+/**
+ * While `mayClose` is set, a sheet closes only once that has said yes. It is a store, because
+ * props reach a sheet's portal some renders late, and a close can come right after a key.
+ */
+export const createCloseGuard = () => createStore<{ mayClose?: MayClose }>(() => ({}));
+
+export const CloseGuardContext = createContext(createCloseGuard());
 
 /** For the content of a sheet. */
-export function useCloseGuard(mayClose: CloseGuard['mayClose']) {
-  const setGuard = useContext(CloseGuardContext);
-  useEffect(() => {
-    if (!mayClose) return;
-    setGuard({ mayClose });
-    return () => setGuard({});
-  }, [mayClose, setGuard]);
+export function useCloseGuard(mayClose: MayClose | undefined) {
+  const guard = useContext(CloseGuardContext);
+  useLayoutEffect(() => {
+    guard.setState({ mayClose });
+    return () => guard.setState({ mayClose: undefined });
+  }, [guard, mayClose]);
 }

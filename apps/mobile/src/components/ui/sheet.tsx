@@ -10,7 +10,8 @@ import { useEffect, useId, useRef, useState, type PropsWithChildren, type ReactN
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type CloseGuard, CloseGuardContext } from './close-guard';
+import { useStore } from 'zustand';
+import { CloseGuardContext, createCloseGuard } from './close-guard';
 import { IconButton } from './icon-button';
 import { onBack } from './on-back';
 import { outOfReach, useIsTopSheet, useOpenSheet } from './sheet-host';
@@ -35,9 +36,15 @@ function OpenSheet({ title, onClose, tall, children }: Props) {
   const id = useId();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
-  const [{ mayClose }, setGuard] = useState<CloseGuard>({});
-  const askToClose = mayClose && (() => void mayClose().then((isSure) => isSure && onClose()));
+  const [guard] = useState(createCloseGuard);
+  const isGuarded = useStore(guard, ({ mayClose }) => mayClose !== undefined);
   useOpenSheet(id);
+
+  function askToClose() {
+    const { mayClose } = guard.getState();
+    if (mayClose) void mayClose().then((isSure) => isSure && onClose());
+    else onClose();
+  }
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -62,16 +69,16 @@ function OpenSheet({ title, onClose, tall, children }: Props) {
       accessibilityRole={null}
       accessibilityLabel={null}
       containerComponent={Container}
-      enablePanDownToClose={!askToClose}
+      enablePanDownToClose={!isGuarded}
       backdropComponent={
-        askToClose ? (props) => <Backdrop {...props} onPress={askToClose} /> : Backdrop
+        isGuarded ? (props) => <Backdrop {...props} onPress={askToClose} /> : Backdrop
       }
       backgroundComponent={Background}
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetBody id={id} title={title} onClose={askToClose ?? onClose}>
-          <CloseGuardContext value={setGuard}>{children}</CloseGuardContext>
+        <SheetBody id={id} title={title} onClose={askToClose}>
+          <CloseGuardContext value={guard}>{children}</CloseGuardContext>
         </SheetBody>
       </BottomSheetScrollView>
     </BottomSheetModal>
