@@ -6,7 +6,7 @@ import { adoptPglite } from '../database/embedded';
 import { openPostgres } from '../database/postgres';
 
 /** With this set, tests run on that PostgreSQL instead of PGlite. */
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 /** A new, empty database on the tests' PostgreSQL. */
 export async function createPostgresDatabase(serverUrl = POSTGRES_URL) {

@@ -1,6 +1,6 @@
 import type { Device } from '../device';
 
-export const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
+const RETRY_DELAYS_MS = [5000, 30_000, 120_000];
 
 /**
  * Runs one attempt at a time, and retries a failed one on the schedule. A call during an attempt

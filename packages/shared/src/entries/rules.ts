@@ -2,7 +2,7 @@ import { addDays, type Day, DAY_MS, MINUTE_MS } from '../days';
 import type { Problem } from '../errors';
 import type { Entry } from './schemas';
 
-export const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
+const CLOCK_DRIFT_MS = 5 * MINUTE_MS;
 const BACKDATING_DAYS = 30;
 export const BACKDATING_MS = BACKDATING_DAYS * DAY_MS;
 export const REPEAT_TAP_MS = 3000;

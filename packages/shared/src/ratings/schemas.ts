@@ -15,7 +15,7 @@ export const ratingWriteSchema = z.object({
 
 export type RatingWrite = z.infer<typeof ratingWriteSchema>;
 
-export const ratedProductSchema = z
+const ratedProductSchema = z
   .object({
     product: productSchema,
     average: z.number().nullable().describe('Null until somebody rates the product.'),

@@ -37,7 +37,7 @@ const passwordText = z
     `A password can have at most ${MAX_PASSWORD_LENGTH} characters.`,
   );
 
-export const passwordSchema = passwordText.min(1, 'Enter your password.');
+const passwordSchema = passwordText.min(1, 'Enter your password.');
 
 export const newPasswordSchema = passwordText.refine(
   (text) => lengthOf(text) >= MIN_PASSWORD_LENGTH,

@@ -4,7 +4,7 @@ import type { Scene } from '../scene';
 import { BarShapes } from './bar-shapes';
 import { LineShapes } from './line-shapes';
 
-export function SceneShapes({ scene }: { scene: Scene }) {
+function SceneShapes({ scene }: { scene: Scene }) {
   if (scene.kind === 'bars') return <BarShapes {...scene} />;
   if (scene.kind === 'line') return <LineShapes {...scene} />;
   return scene.cells.map((cell, index) => <RoundedRect key={index} {...cell} r={scene.radius} />);
